@@ -1,0 +1,3 @@
+export * from './instant';
+export * from './local';
+export * from './zoneRules';
