@@ -1,0 +1,3 @@
+export * from './air';
+export * from './tide';
+export * from './weather';
