@@ -102,5 +102,12 @@ export default defineConfig(
       ],
     },
   },
+  { files: ['apps/mobile/public/*.js'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['**/*.{js,cjs,mjs,ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
   importDirection(TESTS),
 );
