@@ -1,0 +1,3 @@
+export * from './hazardHours';
+export * from './hazards';
+export * from './table';
