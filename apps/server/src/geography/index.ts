@@ -1,0 +1,2 @@
+export * from './towns';
+export * from './zones';
