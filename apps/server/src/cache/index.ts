@@ -1,0 +1,2 @@
+export * from './dataCache';
+export * from './replyCache';

@@ -1,0 +1,41 @@
+import type { Problem } from '@weather/core/schema';
+import type { FastifyReply } from 'fastify';
+import { STATUS_CODES } from 'node:http';
+import type * as v from 'valibot';
+import type { FailureReason, ProviderError } from '../upstream';
+
+export const PROBLEM_TYPE = 'application/problem+json';
+
+const DETAILS: Partial<Record<FailureReason, string>> = {
+  'client-limit': 'This client has asked about too many new places. Places that are cached still answer.',
+  budget: "The weather provider's quota is used up for now.",
+  throttled: 'The weather provider has asked this server to slow down.',
+  timeout: 'The weather provider did not answer in time.',
+  unreachable: 'The weather provider cannot be reached.',
+};
+
+export function sendProblem(reply: FastifyReply, status: number, detail: string): FastifyReply {
+  const problem: Problem = { title: STATUS_CODES[status] ?? 'Error', status, detail };
+  return reply
+    .code(status)
+    .header('cache-control', 'no-store')
+    .type(PROBLEM_TYPE)
+    .send(JSON.stringify(problem));
+}
+
+export function sendUnavailable(reply: FastifyReply, { reason, retryAfterMs }: ProviderError): FastifyReply {
+  return sendProblem(
+    reply.header('retry-after', Math.max(1, Math.ceil(retryAfterMs / 1000))),
+    reason === 'client-limit' ? 429 : 503,
+    DETAILS[reason] ?? 'The weather provider is not giving usable answers.',
+  );
+}
+
+/** Names each bad parameter. */
+export const describeIssues = (issues: readonly v.BaseIssue<unknown>[]): string =>
+  issues
+    .map(
+      ({ path, input, message }) =>
+        `${String(path?.[0].key)} ${input === undefined ? 'is required' : message}.`,
+    )
+    .join(' ');

@@ -1,0 +1,72 @@
+import * as v from 'valibot';
+
+const whole = (max: number) =>
+  v.pipe(
+    v.string(),
+    v.digits('must be a whole number'),
+    v.transform(Number),
+    v.maxValue(max, `must be at most ${max}`),
+  );
+
+const address = (protocols: RegExp, example: string) =>
+  v.pipe(
+    v.string(),
+    v.check((text) => protocols.test(text) && URL.canParse(text), `must be an address such as ${example}`),
+  );
+
+const Origin = v.pipe(
+  address(/^https?:\/\/[^?#@]+$/i, 'http://127.0.0.1:8080'),
+  v.transform((text) => text.replace(/\/+$/, '')),
+);
+
+const Flag = v.pipe(
+  v.string(),
+  v.regex(/^(true|false|1|0)$/i, 'must be true or false'),
+  v.transform((text) => /^(true|1)$/i.test(text)),
+);
+
+const HeaderText = v.pipe(v.string(), v.regex(/^[ -~]+$/, 'must be plain ASCII on one line'));
+
+const Environment = v.object({
+  PORT: v.optional(whole(65_535), '8787'),
+  HOST: v.optional(v.string(), '127.0.0.1'),
+  CONTACT: v.optional(HeaderText),
+  OPEN_METEO_URL: v.optional(Origin),
+  OPEN_METEO_KEY: v.optional(HeaderText),
+  OPEN_METEO_DAILY_CALLS: v.optional(whole(1e9)),
+  MET_URL: v.optional(Origin, 'https://api.met.no'),
+  NWS_URL: v.optional(Origin, 'https://api.weather.gov'),
+  REDIS_URL: v.optional(address(/^rediss?:\/\//i, 'redis://127.0.0.1:6379')),
+  RATE_LIMIT: v.optional(whole(1e6), '120'),
+  TRUST_PROXY: v.optional(v.string()),
+  COMMERCIAL: v.optional(Flag, 'false'),
+});
+
+/** The operator's settings under their own names. `sample` is only ever turned on by `--demo`. */
+export type Settings = v.InferOutput<typeof Environment> & { sample: boolean };
+
+/** Its message names each bad setting, and never repeats a value, which may be a secret. */
+export class SettingsError extends Error {}
+
+/** A blank value counts as unset, as in a compose file that passes every name on. */
+export function readSettings(environment: Record<string, string | undefined>, sample = false): Settings {
+  const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
+  const result = v.safeParse(Environment, Object.fromEntries(given), { abortPipeEarly: true });
+  if (!result.success) {
+    throw new SettingsError(
+      result.issues.map((issue) => `${v.getDotPath(issue)} ${issue.message}.`).join('\n'),
+    );
+  }
+  const settings = { ...result.output, sample };
+  if (settings.COMMERCIAL && !sample && usesFreeOpenMeteo(settings)) {
+    throw new SettingsError(
+      "COMMERCIAL is true, but Open-Meteo's free hosts are for non-commercial use. Set OPEN_METEO_KEY or OPEN_METEO_URL.",
+    );
+  }
+  return settings;
+}
+
+export const usesFreeOpenMeteo = ({ OPEN_METEO_KEY, OPEN_METEO_URL }: Settings): boolean =>
+  OPEN_METEO_URL
+    ? /^(?!customer-).*\.open-meteo\.com$/.test(new URL(OPEN_METEO_URL).hostname) && !OPEN_METEO_KEY
+    : !OPEN_METEO_KEY;
