@@ -27,9 +27,13 @@ function sunLongitudeRad(ms: number): number {
 function elongation(ms: number): number {
   const { phase, angle } = getMoonIllumination(new Date(ms));
   const turn = 2 * Math.PI * phase;
-  const eclipticNorth = -Math.atan(Math.cos(sunLongitudeRad(ms) + turn) * Math.tan(OBLIQUITY_RAD));
-  const east = -Math.abs(Math.sin(turn)) * Math.sin(toRadians(angle) - eclipticNorth);
-  return (Math.atan2(east, Math.cos(turn)) / (2 * Math.PI) + 1) % 1;
+  const alongEcliptic = (estimate: number): number => {
+    const eclipticNorth = -Math.atan(Math.cos(sunLongitudeRad(ms) + estimate) * Math.tan(OBLIQUITY_RAD));
+    const east = -Math.abs(Math.sin(turn)) * Math.sin(toRadians(angle) - eclipticNorth);
+    return Math.atan2(east, Math.cos(turn));
+  };
+  // The ecliptic's tilt depends on where the moon is along it, so the first answer refines the second.
+  return (alongEcliptic(alongEcliptic(turn)) / (2 * Math.PI) + 1) % 1;
 }
 
 function momentIn(span: Span, phase: PrincipalPhase): number | undefined {
