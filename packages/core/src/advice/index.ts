@@ -1,6 +1,10 @@
 export * from './bands';
+export type { Topic } from './concerns';
 export { conditionNow, RAIN_RATES } from './conditionNow';
+export * from './decision';
+export * from './mood';
 export * from './rainRisk';
 export * from './strip';
 export * from './timeline';
+export * from './wear';
 export * from './yesterday';

@@ -1,0 +1,71 @@
+import { hoursBetween, type WeatherNow } from '../forecast';
+import { meanOf } from '../math';
+import { type AirOutlook, type Concern, rainOrSnow, worstDanger, worstDiscomfort } from './concerns';
+import { feelsOver } from './feels';
+import { restOfDay, tomorrowInView } from './outlookSpans';
+import { dryUntil, rainTimeline, type Span } from './timeline';
+
+export type DryDay = 'fine' | 'hot' | 'freezing' | 'plain';
+
+export type Decision =
+  | ({ kind: 'today'; isDanger: boolean } & Concern)
+  | { kind: 'tomorrow'; isDanger: boolean; topic: Concern['topic']; from: number }
+  | { kind: 'dryToday' | 'dryTomorrow'; day: DryDay }
+  /** Dry as far as the data goes. */
+  | { kind: 'dryUntil'; time: number }
+  | { kind: 'unknown' };
+
+/** Limits on the warmest feels-like temperature, and on the mean cloud cover of a fine day. */
+const DRY_DAY = { hotFromC: 30, fineFromC: 12, freezingUpToC: 2, fineBelowCloudPct: 65 };
+
+function dryDay({ hours }: WeatherNow, span: Span): DryDay {
+  const ahead = hoursBetween(hours, span.from, span.to);
+  const feels = feelsOver(ahead);
+  if (feels.length === 0) return 'plain';
+  const warmest = Math.max(...feels);
+  if (warmest >= DRY_DAY.hotFromC) return 'hot';
+  if (warmest <= DRY_DAY.freezingUpToC) return 'freezing';
+  const cloudPct = meanOf(ahead.map((hour) => hour.cloudPct)) ?? 100;
+  return warmest >= DRY_DAY.fineFromC && cloudPct < DRY_DAY.fineBelowCloudPct ? 'fine' : 'plain';
+}
+
+const isLikely = (wet: Concern | null): wet is Concern => wet?.topic === 'rain' || wet?.topic === 'snow';
+
+/** What to say of a span short of danger: likely rain or snow, then a chance of it, then a discomfort. */
+const nuisance = (weather: WeatherNow, span: Span, air: AirOutlook | null): Concern | null =>
+  rainOrSnow(weather, span) ?? worstDiscomfort(weather, span, air);
+
+const forTomorrow = ({ topic, timing }: Concern, span: Span, isDanger: boolean): Decision => ({
+  kind: 'tomorrow',
+  isDanger,
+  topic,
+  from: timing.phase === 'from' ? timing.time : span.from,
+});
+
+/** The one thing to know before going out. Danger outranks comfort, and "dry" is said only of known hours. */
+export function decide(weather: WeatherNow, air: AirOutlook | null = null): Decision {
+  const today = restOfDay(weather);
+  const tomorrow = tomorrowInView(weather);
+
+  const danger = worstDanger(weather, { ...today, to: tomorrow?.from ?? today.to }, air);
+  if (danger) return { kind: 'today', isDanger: true, ...danger };
+
+  const concern = nuisance(weather, today, air);
+  const dangerAhead = tomorrow && !isLikely(concern) && worstDanger(weather, tomorrow, air);
+  if (dangerAhead) return forTomorrow(dangerAhead, tomorrow, true);
+  if (concern) return { kind: 'today', isDanger: false, ...concern };
+
+  if (tomorrow) {
+    const ahead = nuisance(weather, tomorrow, air);
+    if (ahead) return forTomorrow(ahead, tomorrow, false);
+    if (dryUntil(rainTimeline(weather, tomorrow)) === tomorrow.to) {
+      return { kind: 'dryTomorrow', day: dryDay(weather, tomorrow) };
+    }
+  }
+
+  const time = dryUntil(rainTimeline(weather, today)) ?? today.from;
+  if (time === today.from) return { kind: 'unknown' };
+  return time < today.to || tomorrow
+    ? { kind: 'dryUntil', time }
+    : { kind: 'dryToday', day: dryDay(weather, today) };
+}
