@@ -1,0 +1,4 @@
+export type { BetterDeparture } from './betterDeparture';
+export type { TripConcern } from './concerns';
+export * from './outlook';
+export * from './schedule';
