@@ -1,7 +1,8 @@
+import { pollenLevel } from '../air';
 import { traitsOf } from '../conditions';
 import type { AlertChoices } from '../device';
 import { endOf } from '../forecast';
-import type { AirHour, Hour } from '../schema';
+import type { AirHour, Hour, PollenType } from '../schema';
 import { toMs } from '../time';
 import { airReadings, type Reading, weatherReadings } from './readings';
 import { type AlertKind, type Gauge, LIMITS, type Severity, severityOf, type Thresholds } from './table';
@@ -12,7 +13,7 @@ export interface Hazard {
   from: number;
   to: number;
   /** The figure that makes it one, in metric. Null for thunder, and for ice of an unknown amount. */
-  peak: { gauge: Gauge; value: number } | null;
+  peak: { gauge: Gauge | PollenType; value: number } | null;
 }
 
 export interface HazardSeries {
@@ -45,14 +46,24 @@ function thunderHours(hours: readonly Hour[]): Hazard[] {
   });
 }
 
+const pollenHours = (airHours: readonly AirHour[], types: readonly PollenType[]): Hazard[] =>
+  airHours.flatMap((hour) =>
+    types.flatMap((gauge): Hazard[] => {
+      const value = hour[gauge];
+      if (value === null || pollenLevel(gauge, value) !== 'high') return [];
+      const peak = { gauge, value };
+      return [{ kind: 'pollen', severity: 'moderate', from: toMs(hour.time), to: endOf(hour), peak }];
+    }),
+  );
+
 /** Every entry of the series that crosses a limit, once for each gauge, in order of time. */
 export function findHazardHours(
   { hours = [], airHours = [] }: HazardSeries,
-  { off, thresholds, frost }: AlertChoices = STANDARD_CHOICES,
+  { off, thresholds, frost, pollen }: AlertChoices = STANDARD_CHOICES,
 ): Hazard[] {
   const unwanted: AlertKind[] = frost ? off : [...off, 'frost'];
   const readings = [...weatherReadings(hours, thresholds), ...airReadings(airHours)];
-  return [...crossings(readings, thresholds), ...thunderHours(hours)]
+  return [...crossings(readings, thresholds), ...thunderHours(hours), ...pollenHours(airHours, pollen)]
     .filter(({ kind }) => !unwanted.includes(kind))
     .sort((a, b) => a.from - b.from);
 }

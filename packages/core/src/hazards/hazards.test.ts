@@ -156,6 +156,18 @@ describe('personal choices', () => {
     );
   });
 
+  it('find high pollen of the chosen types only', () => {
+    const airHours = [
+      v.parse(AirHourSchema, { time: toInstant(START), birch: 49.5, grass: 90, ragweed: 20 }),
+    ];
+    const peaks = (pollen: string[]) =>
+      findHazards({ airHours }, { from: at(0), to: at(1) }, v.parse(AlertChoicesSchema, { pollen })).map(
+        ({ peak }) => peak,
+      );
+    expect(peaks(['birch', 'olive'])).toEqual([]);
+    expect(peaks(['birch', 'ragweed'])).toEqual([{ gauge: 'ragweed', value: 20 }]);
+  });
+
   it('find frost only when asked', () => {
     expect(grades([{ tempC: 0 }])).toBe('');
     expect(grades([{ tempC: 0 }], { frost: true })).toBe('moderate frost');

@@ -1,7 +1,8 @@
 import type { AlertChoices } from '../device';
+import { POLLEN_TYPES } from '../schema';
 import { HOUR_MS } from '../time';
 import { findHazardHours, type Hazard, type HazardSeries } from './hazardHours';
-import { type AlertKind, LIMITS, SEVERITIES } from './table';
+import { type AlertKind, type Gauge, LIMITS, SEVERITIES } from './table';
 
 /** This long without a hazard separates two of the same kind. */
 export const CLEAR_GAP_MS = 6 * HOUR_MS;
@@ -21,7 +22,7 @@ export const ALERT_KINDS = [
   'pollen',
 ] as const satisfies readonly AlertKind[];
 
-const GAUGES = Object.keys(LIMITS);
+export const GAUGES = [...(Object.keys(LIMITS) as Gauge[]), ...POLLEN_TYPES];
 
 type Graded = Pick<Hazard, 'severity'>;
 const severeFirst = (a: Graded, b: Graded): number =>
@@ -31,10 +32,11 @@ const severeFirst = (a: Graded, b: Graded): number =>
 export const worstFirst = (a: Omit<Hazard, 'peak'>, b: Omit<Hazard, 'peak'>): number =>
   severeFirst(a, b) || ALERT_KINDS.indexOf(a.kind) - ALERT_KINDS.indexOf(b.kind) || a.from - b.from;
 
-function peakFirst({ peak: a }: Hazard, { peak: b }: Hazard): number {
+function peakFirst({ kind, peak: a }: Hazard, { peak: b }: Hazard, preferred?: Gauge): number {
   if (!a || !b) return Number(!a) - Number(!b);
-  if (a.gauge !== b.gauge) return GAUGES.indexOf(a.gauge) - GAUGES.indexOf(b.gauge);
-  return LIMITS[a.gauge].crosses === 'atMost' ? a.value - b.value : b.value - a.value;
+  const order = [preferred, ...GAUGES];
+  if (a.gauge !== b.gauge) return order.indexOf(a.gauge) - order.indexOf(b.gauge);
+  return kind === 'cold' || kind === 'frost' ? a.value - b.value : b.value - a.value;
 }
 
 interface Run extends Pick<Hazard, 'kind' | 'from' | 'to'> {
@@ -55,14 +57,20 @@ function runsOf(hazardHours: readonly Hazard[]): Run[] {
 
 /**
  * The hazards with an hour between `from` and `to`, worst first. Severity and peak are those of that period;
- * the times are the whole hazard's, so that it is never said to end where the period does.
+ * the times are the whole hazard's, so that it is never said to end where the period does. The peak is
+ * read on the `preferred` gauge where that is as severe as any.
  */
-export function hazardsBetween(hazardHours: readonly Hazard[], from: number, to: number): Hazard[] {
+export function hazardsBetween(
+  hazardHours: readonly Hazard[],
+  from: number,
+  to: number,
+  preferred?: Gauge,
+): Hazard[] {
   return runsOf(hazardHours)
     .flatMap((run) => {
       const [worst] = run.hours
         .filter((hour) => hour.from < to && hour.to > from)
-        .sort((a, b) => severeFirst(a, b) || peakFirst(a, b));
+        .sort((a, b) => severeFirst(a, b) || peakFirst(a, b, preferred));
       return worst ? { ...worst, from: run.from, to: run.to } : [];
     })
     .sort(worstFirst);

@@ -1,0 +1,6 @@
+export * from './alert';
+export * from './ledger';
+export * from './news';
+export { type WarningCheck, warningCheck } from './officialAlerts';
+export * from './review';
+export * from './standing';
