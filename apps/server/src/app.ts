@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { NAME, VERSION } from './about';
 import { DataCache, ReplyCache } from './cache';
 import { WEB_APP_DIR } from './paths';
+import { forecastRoute } from './routes/forecast';
 import { PLACE_ROUTES } from './routes/placeRoutes';
 import { describeIssues, sendProblem, sendUnavailable } from './routes/problems';
 import { sendReady } from './routes/sendReady';
@@ -21,7 +22,7 @@ export function buildApp(settings: Settings): FastifyInstance {
 
   void app.register(cors, { exposedHeaders: '*' });
   app.get('/healthz', () => ({ status: 'ok' }));
-  for (const route of PLACE_ROUTES) {
+  for (const route of [forecastRoute, ...PLACE_ROUTES]) {
     app.get(route.path, async (request, reply) => {
       const query = v.safeParse(route.query, request.query, { abortPipeEarly: true });
       if (!query.success) return sendProblem(reply, 400, describeIssues(query.issues));

@@ -20,6 +20,7 @@ export interface Wanted<Value> {
   keepMs: KeepMs | ((value: Value, fetchedAt: number) => KeepMs);
   /** The greatest age at which old data stands in when `load` fails. 48 hours unless given. */
   staleMs?: number;
+  patienceMs?: number;
   /** The value must survive JSON. */
   load: (previous: Value | undefined) => Promise<Value>;
 }
@@ -36,6 +37,11 @@ export class DataCache {
       this.loading.get(wanted.key) ?? this.find(wanted).finally(() => this.loading.delete(wanted.key));
     this.loading.set(wanted.key, flight);
     return flight as Promise<Cached<Value>>;
+  }
+
+  old<Value>(key: string): Promise<Cached<Value> | undefined> {
+    const old = this.entries.get(key);
+    return Promise.resolve(old && ({ ...old, freshUntil: Date.now() + RETRY_MS } as Cached<Value>));
   }
 
   private async find<Value>({

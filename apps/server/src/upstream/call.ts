@@ -32,14 +32,14 @@ export async function send<Value>(call: Call<Value>, userAgent: string, timeoutM
     const response = await fetch(call.url, { headers: { 'user-agent': userAgent, ...call.headers }, signal });
     reply = { status: response.status, headers: response.headers, text: await response.text() };
   } catch {
-    throw new ProviderError(call.product, signal.aborted ? 'timeout' : 'unreachable');
+    throw new ProviderError(signal.aborted ? 'timeout' : 'unreachable');
   }
   if (reply.status !== 200 && !call.accepts?.includes(reply.status)) {
-    throw new ProviderError(call.product, 'status');
+    throw new ProviderError('status');
   }
   try {
     return call.read(reply);
   } catch {
-    throw new ProviderError(call.product, 'unreadable');
+    throw new ProviderError('unreadable');
   }
 }

@@ -1,5 +1,3 @@
-import type { Product } from './products';
-
 export type FailureReason =
   | 'unreachable'
   | 'timeout'
@@ -9,6 +7,7 @@ export type FailureReason =
   | 'breaker'
   | 'busy'
   | 'budget'
+  | 'client-share'
   | 'client-limit';
 
 const DEFAULT_RETRY_MS = 30_000;
@@ -16,11 +15,10 @@ const DEFAULT_RETRY_MS = 30_000;
 /** A provider gave no usable answer, or could not be asked. It holds nothing of the request, so it is safe to log. */
 export class ProviderError extends Error {
   constructor(
-    readonly product: Product,
     readonly reason: FailureReason,
     readonly retryAfterMs = DEFAULT_RETRY_MS,
   ) {
-    super(`${product}: ${reason}`);
+    super(reason);
   }
 }
 

@@ -1,0 +1,33 @@
+import type { ConditionCode } from '@weather/core/conditions';
+
+/** WMO codes as Open-Meteo uses them. Its drizzle is anything under 1.3 mm an hour, and it has no sleet. */
+export const CONDITION_OF_WMO: Partial<Record<number, ConditionCode>> = {
+  0: 'clearsky',
+  1: 'fair',
+  2: 'partlycloudy',
+  3: 'cloudy',
+  45: 'fog',
+  48: 'fog',
+  51: 'lightrain',
+  53: 'lightrain',
+  55: 'lightrain',
+  56: 'freezingrain',
+  57: 'freezingrain',
+  61: 'lightrain',
+  63: 'rain',
+  65: 'heavyrain',
+  66: 'freezingrain',
+  67: 'freezingrain',
+  71: 'lightsnow',
+  73: 'snow',
+  75: 'heavysnow',
+  77: 'lightsnow',
+  80: 'lightrainshowers',
+  81: 'rainshowers',
+  82: 'heavyrainshowers',
+  85: 'lightsnowshowers',
+  86: 'heavysnowshowers',
+  95: 'rainandthunder',
+  96: 'heavyrainandthunder',
+  99: 'heavyrainandthunder',
+};
