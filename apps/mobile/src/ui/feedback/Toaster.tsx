@@ -1,0 +1,29 @@
+import { toast } from 'burnt';
+import { Toaster as BurntToaster } from 'burnt/web';
+import { type CSSProperties, type ReactNode, useEffect } from 'react';
+import { useTypeStyle } from '../text/Text';
+import { useTheme } from '../theme/theme';
+import { radius } from '../theme/tokens';
+
+export interface ToastRequest {
+  title: string;
+  preset: 'done' | 'error' | 'none';
+}
+
+/** The web's toaster, in a file of its own so that it loads late. */
+export function Toaster({ request }: { request?: ToastRequest }): ReactNode {
+  const { colors } = useTheme();
+  const { fontFamily, fontSize } = useTypeStyle('body');
+  useEffect(() => {
+    if (request) toast(request);
+  }, [request]);
+  const style: CSSProperties = {
+    fontFamily,
+    fontSize,
+    color: colors.page,
+    background: colors.ink,
+    border: 'none',
+    borderRadius: radius.md,
+  };
+  return <BurntToaster position="top-center" toastOptions={{ style }} />;
+}

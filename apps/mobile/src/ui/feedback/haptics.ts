@@ -1,0 +1,6 @@
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+
+export const haptics = {
+  tick: (): void => void selectionAsync(),
+  success: (): void => void notificationAsync(NotificationFeedbackType.Success),
+};
