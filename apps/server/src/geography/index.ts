@@ -1,2 +1,5 @@
+export * from './atlas';
+export * from './edges';
+export * from './shore';
 export * from './towns';
 export * from './zones';

@@ -19,8 +19,10 @@ export function zoneNamed(name: string, now: number): Zone {
   return zone;
 }
 
-/** The time zone of any point on Earth. */
-export function zoneAt(point: Point, now: number): Zone {
+/** The IANA name of the time zone of any point on Earth. */
+export function zoneNameAt(point: Point): string {
   const [town] = towns().near(point, TOWN_REACH_KM, 1);
-  return zoneNamed(town?.timezone ?? lookUpZone(point.latitude, point.longitude), now);
+  return town?.timezone ?? lookUpZone(point.latitude, point.longitude);
 }
+
+export const zoneAt = (point: Point, now: number): Zone => zoneNamed(zoneNameAt(point), now);

@@ -1,0 +1,2 @@
+export { searchPlaces } from './search';
+export { placeAt } from './toMatch';

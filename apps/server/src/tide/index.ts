@@ -1,0 +1,66 @@
+import { distanceKm, type Point } from '@weather/core/geo';
+import { round } from '@weather/core/math';
+import { sampleTide } from '@weather/core/sample';
+import type { Tide } from '@weather/core/schema';
+import { DAY_MS, floorTo, HOUR_MS, MINUTE_MS, toInstant } from '@weather/core/time';
+import type { Context } from '../context';
+import { describeShore, nearestSea, type Shore } from '../geography';
+import { cachedSea } from '../providers/open-meteo/marine';
+import { nullIfUnavailable } from '../upstream';
+import { estimateTide } from './estimate';
+import { predictTide } from './harmonics';
+import { type Station, stationFor } from './stations';
+
+interface TideAnswer {
+  /** Null where there is no tide. */
+  body: Tide | null;
+  freshUntil: number;
+}
+
+const COASTAL_KM = 10;
+const TIDAL_RIVER: Shore = { seawardBearingDeg: null, sheltered: true };
+
+/** A prediction holds the whole of today in any zone, and a week ahead for as long as it is kept. */
+const PREDICTION = { backMs: 25 * HOUR_MS, aheadMs: 8 * DAY_MS, keepMs: 12 * HOUR_MS };
+const WAVES_RETRY_MS = MINUTE_MS;
+
+function stationTide(
+  station: Station,
+  point: Point,
+  now: number,
+): Pick<Tide, 'source' | 'station' | 'points' | 'extremes'> {
+  const { name, datum, attribution } = station;
+  const hour = floorTo(now, HOUR_MS);
+  return {
+    source: 'station',
+    station: { name, distanceKm: round(distanceKm(point, station), 1), datum, attribution },
+    ...predictTide(station, hour - PREDICTION.backMs, hour + PREDICTION.aheadMs),
+  };
+}
+
+/** A station's prediction where there is one, else the model's estimate. Inland places cost no provider call. */
+export async function tideAt(point: Point, context: Context): Promise<TideAnswer> {
+  const { now, settings } = context;
+  const sea = nearestSea(point, COASTAL_KM);
+  const station = stationFor(point, { bySea: sea !== null, commercial: settings.COMMERCIAL });
+  if (!sea && !station) return { body: null, freshUntil: now + DAY_MS };
+
+  const shore = sea ? describeShore(sea) : TIDAL_RIVER;
+  if (settings.sample)
+    return { body: sampleTide(point, now, shore), freshUntil: floorTo(now, HOUR_MS) + HOUR_MS };
+
+  // A station needs the provider only for waves, so it answers without them.
+  const model =
+    sea && (await (station ? cachedSea(context, sea).catch(nullIfUnavailable) : cachedSea(context, sea)));
+  const { levels = [], waves = [] } = model?.value ?? {};
+  const freshUntil = Math.min(
+    now + PREDICTION.keepMs,
+    model?.freshUntil ?? (sea ? now + WAVES_RETRY_MS : Infinity),
+  );
+  if (!station && levels.length === 0 && waves.length === 0) return { body: null, freshUntil };
+
+  const curve = station
+    ? stationTide(station, point, now)
+    : { source: 'open-meteo' as const, station: null, ...estimateTide(levels) };
+  return { body: { fetchedAt: toInstant(model?.fetchedAt ?? now), ...curve, ...shore, waves }, freshUntil };
+}
