@@ -22,7 +22,7 @@ export interface HazardSeries {
   airHours?: readonly AirHour[];
 }
 
-const STANDARD_CHOICES: AlertChoices = { off: [], thresholds: {}, frost: false, pollen: [] };
+export const STANDARD_CHOICES: AlertChoices = { off: [], thresholds: {}, frost: false, pollen: [] };
 
 const crossings = (readings: Reading[], thresholds: Thresholds): Hazard[] =>
   readings.flatMap(({ gauge, value, from, to }) => {

@@ -1,3 +1,4 @@
 export * from './hazardHours';
 export * from './hazards';
 export * from './table';
+export * from './thresholdSteps';

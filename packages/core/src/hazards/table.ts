@@ -1,4 +1,5 @@
 import type { AlertChoices } from '../device';
+import { clamp } from '../math';
 import type { HazardKind } from '../schema';
 
 export const SEVERITIES = ['moderate', 'severe'] as const;
@@ -55,13 +56,29 @@ export const STANDARD_THRESHOLDS: Record<Threshold, number> = {
   aqiUs: LIMITS.aqiUs.moderate,
 };
 
+/** How far each may be moved. */
+export const THRESHOLD_RANGES: Record<Threshold, [min: number, max: number]> = {
+  heavyRain: [2, 30],
+  snow: [1, 20],
+  wind: [8, 35],
+  heat: [25, 45],
+  cold: [-40, 0],
+  uv: [3, 12],
+  aqiEu: [40, 120],
+  aqiUs: [50, 300],
+};
+
 export type Thresholds = AlertChoices['thresholds'];
+
+/** The threshold in force. One from outside its range, as an edited backup may hold, counts as the nearest end. */
+export const thresholdOf = (threshold: Threshold, thresholds: Thresholds): number =>
+  clamp(thresholds[threshold] ?? STANDARD_THRESHOLDS[threshold], ...THRESHOLD_RANGES[threshold]);
 
 /** Where a gauge's hazard begins. Moving a threshold shifts its temperatures, and scales its other gauges. */
 export function limitOf(gauge: Gauge, thresholds: Thresholds = {}): number {
   const { moderate, follows }: Limit = LIMITS[gauge];
-  const personal = follows && thresholds[follows];
-  if (!follows || personal === undefined) return moderate;
+  if (!follows || thresholds[follows] === undefined) return moderate;
+  const personal = thresholdOf(follows, thresholds);
   const standard = STANDARD_THRESHOLDS[follows];
   return follows === 'heat' || follows === 'cold'
     ? personal + (moderate - standard)
