@@ -42,11 +42,11 @@ export const moon = (expression: Expression | null): Part[] => [
 
 const CLOUD = 'M52 156a39 39 0 0 1-9-77a50 50 0 0 1 92-13a27 27 0 0 1 33 26a34 34 0 0 1-16 64z';
 const CLOUD_EDGES = {
-  white: '#b4c8ee',
+  white: '#a3bae8',
   blue: '#8fb0e8',
   slate: '#7a8dc6',
   violet: '#7166b2',
-  mist: '#b3bfd1',
+  mist: '#a5b3c9',
 };
 export type CloudColor = keyof typeof CLOUD_EDGES;
 

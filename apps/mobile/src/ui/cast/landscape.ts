@@ -84,9 +84,9 @@ export const HEAVENS_HEIGHT = 240;
 
 const WISP = 'M0 0a9 9 0 0 1 3-17a15 15 0 0 1 28-5a11 11 0 0 1 15 8a7 7 0 0 1 1 14z';
 
-/** Steps by an irrational share, which scatters things evenly with no pattern. */
+/** Scatters things with no pattern, and the same way every time. */
 const scatter = (index: number, share: number, span: number): number =>
-  Math.round(((index * share) % 1) * span);
+  Math.round(((index ** 1.3 * share) % 1) * span);
 
 /** Faint stars by night and far clouds by day, behind the header. */
 export function heavensSvg(width: number, isNight: boolean, isDark: boolean): string {

@@ -3,7 +3,7 @@ const PAINTS = {
   sun: ['#ffe885', '#ffb43c'],
   hotSun: ['#ffd56e', '#ff8a4d'],
   moon: ['#fff6cf', '#f9d476'],
-  white: ['#ffffff', '#dce8fc'],
+  white: ['#ffffff', '#d2e1fa'],
   blue: ['#e6f0ff', '#a9c5f3'],
   slate: ['#c5d0ee', '#8d9fd3'],
   violet: ['#b9b0e6', '#867bc4'],

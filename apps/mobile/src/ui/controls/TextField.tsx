@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, type Ref, useId, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Icon, type IconName } from '../icons/Icon';
+import { useIsRtl } from '../layout/Direction';
 import { Row, Stack } from '../layout/Stack';
 import { Text, useTypeStyle } from '../text/Text';
 import { useTheme } from '../theme/theme';
@@ -26,6 +27,7 @@ export function TextField({ label, error, hint, icon, hideLabel, clearable, ...i
   const { colors, tones } = useTheme();
   // A line height pushes a field's text off centre on iOS.
   const type = { ...useTypeStyle('body'), lineHeight: undefined };
+  const textAlign = useIsRtl() ? 'right' : 'left';
   const [isFocused, setFocused] = useState(false);
   const noteId = useId();
   const note = error ?? hint;
@@ -58,7 +60,7 @@ export function TextField({ label, error, hint, icon, hideLabel, clearable, ...i
           // The border round the whole field shows the focus.
           style={[
             type,
-            { flex: 1, minWidth: 0, minHeight: TOUCH + space.xs, color: colors.ink },
+            { flex: 1, minWidth: 0, minHeight: TOUCH + space.xs, color: colors.ink, textAlign },
             { outlineStyle: 'solid', outlineWidth: 0 },
           ]}
           {...input}

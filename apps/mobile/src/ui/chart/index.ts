@@ -1,0 +1,2 @@
+export { Chart } from './Chart';
+export type { ChartMark, ChartPoint, ChartProps, ChartTick, TimeSpan } from './types';
