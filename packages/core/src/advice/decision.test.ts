@@ -4,7 +4,7 @@ import { CONDITION_CODES, traitsOf } from '../conditions';
 import { blankHour, weatherNow } from '../forecast';
 import { cleanAir, fineForecast, fineWeather, TEST_NOW } from '../testing';
 import { fixedZone, MINUTE_MS, toInstant, toMs } from '../time';
-import { conditionNow, decide, moodNow, rainStrip, whatToWear } from '.';
+import { conditionNow, decide, decideDay, moodNow, rainStrip, whatToWear } from '.';
 
 const at = (clock, day = '04') => toMs(`2026-05-${day}T${clock}:00Z`);
 const RAIN = { conditionCode: 'rain', precipMm: 1.5, precipProbPct: 80 };
@@ -34,7 +34,7 @@ describe('the decision line', () => {
     ['cold', { tempC: -22 }, true],
   ])('names %s, coming and ending', (topic, changes, isDanger) => {
     expect(decideFor(between(at('15:00'), at('17:00'), changes))).toEqual({
-      kind: 'today',
+      kind: 'concern',
       isDanger,
       topic,
       timing: { phase: 'from', time: at('15:00') },
@@ -104,11 +104,11 @@ describe('the decision line', () => {
       from: at('08:00', '05'),
     });
     expect(decideFor({}, at('21:00'))).toEqual({ kind: 'dryTomorrow', day: 'fine' });
-    expect(decideFor(between(at('22:00'), at('11:00', '05'), RAIN), at('20:00')).kind).toBe('today');
+    expect(decideFor(between(at('22:00'), at('11:00', '05'), RAIN), at('20:00')).kind).toBe('concern');
     expect(
       decideFor(between(at('03:00', '05'), at('05:00', '05'), { gustMs: 25 }), at('20:00')),
     ).toMatchObject({
-      kind: 'today',
+      kind: 'concern',
       topic: 'gale',
     });
   });
@@ -209,9 +209,22 @@ describe('one reading of now', () => {
           if (['downpour', 'heavySnow'].includes(decision.topic) && decision.timing.phase === 'until') {
             expect(isFalling).toBe(true);
           }
-          if (outlook.kind === 'wet') expect(decision.kind).toBe('today');
+          if (outlook.kind === 'wet') expect(decision.kind).toBe('concern');
         },
       ),
     );
+  });
+});
+
+it('gives each day’s page a line of its own, never worded as now', () => {
+  const onWednesday = (hours) => decideDay(fineWeather({ hours }), '2026-05-06');
+  expect(onWednesday(RAIN).timing).toEqual({ phase: 'from', time: at('06:00', '06') });
+  expect(onWednesday(between(at('03:00', '06'), at('04:00', '06'), RAIN))).toEqual({
+    kind: 'dryDay',
+    day: 'fine',
+  });
+  expect(onWednesday(between(at('03:00', '06'), at('04:00', '06'), { gustMs: 25 }))).toMatchObject({
+    topic: 'gale',
+    timing: { phase: 'from', time: at('03:00', '06') },
   });
 });

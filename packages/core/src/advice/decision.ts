@@ -1,16 +1,17 @@
 import { hoursBetween, type WeatherNow } from '../forecast';
 import { meanOf } from '../math';
+import { dayBounds } from '../time';
 import { type AirOutlook, type Concern, rainOrSnow, worstDanger, worstDiscomfort } from './concerns';
 import { feelsOver } from './feels';
-import { restOfDay, tomorrowInView } from './outlookSpans';
+import { daytimeOf, restOfDay, tomorrowInView } from './outlookSpans';
 import { dryUntil, rainTimeline, type Span } from './timeline';
 
 export type DryDay = 'fine' | 'hot' | 'freezing' | 'plain';
 
 export type Decision =
-  | ({ kind: 'today'; isDanger: boolean } & Concern)
+  | ({ kind: 'concern'; isDanger: boolean } & Concern)
   | { kind: 'tomorrow'; isDanger: boolean; topic: Concern['topic']; from: number }
-  | { kind: 'dryToday' | 'dryTomorrow'; day: DryDay }
+  | { kind: 'dryToday' | 'dryTomorrow' | 'dryDay'; day: DryDay }
   /** Dry as far as the data goes. */
   | { kind: 'dryUntil'; time: number }
   | { kind: 'unknown' };
@@ -27,6 +28,12 @@ function dryDay({ hours }: WeatherNow, span: Span): DryDay {
   if (warmest <= DRY_DAY.freezingUpToC) return 'freezing';
   const cloudPct = meanOf(ahead.map((hour) => hour.cloudPct)) ?? 100;
   return warmest >= DRY_DAY.fineFromC && cloudPct < DRY_DAY.fineBelowCloudPct ? 'fine' : 'plain';
+}
+
+function dryVerdict(weather: WeatherNow, span: Span, kind: 'dryToday' | 'dryTomorrow' | 'dryDay'): Decision {
+  const time = dryUntil(rainTimeline(weather, span)) ?? span.from;
+  if (time === span.from) return { kind: 'unknown' };
+  return time < span.to ? { kind: 'dryUntil', time } : { kind, day: dryDay(weather, span) };
 }
 
 const isLikely = (wet: Concern | null): wet is Concern => wet?.topic === 'rain' || wet?.topic === 'snow';
@@ -48,24 +55,35 @@ export function decide(weather: WeatherNow, air: AirOutlook | null = null): Deci
   const tomorrow = tomorrowInView(weather);
 
   const danger = worstDanger(weather, { ...today, to: tomorrow?.from ?? today.to }, air);
-  if (danger) return { kind: 'today', isDanger: true, ...danger };
+  if (danger) return { kind: 'concern', isDanger: true, ...danger };
 
   const concern = nuisance(weather, today, air);
   const dangerAhead = tomorrow && !isLikely(concern) && worstDanger(weather, tomorrow, air);
   if (dangerAhead) return forTomorrow(dangerAhead, tomorrow, true);
-  if (concern) return { kind: 'today', isDanger: false, ...concern };
+  if (concern) return { kind: 'concern', isDanger: false, ...concern };
 
   if (tomorrow) {
     const ahead = nuisance(weather, tomorrow, air);
     if (ahead) return forTomorrow(ahead, tomorrow, false);
-    if (dryUntil(rainTimeline(weather, tomorrow)) === tomorrow.to) {
-      return { kind: 'dryTomorrow', day: dryDay(weather, tomorrow) };
-    }
+    const verdict = dryVerdict(weather, tomorrow, 'dryTomorrow');
+    if (verdict.kind === 'dryTomorrow') return verdict;
   }
 
-  const time = dryUntil(rainTimeline(weather, today)) ?? today.from;
-  if (time === today.from) return { kind: 'unknown' };
-  return time < today.to || tomorrow
-    ? { kind: 'dryUntil', time }
-    : { kind: 'dryToday', day: dryDay(weather, today) };
+  return dryVerdict(weather, today, 'dryToday');
+}
+
+/** The same for one day's page: dangers at any hour still to come, and the rest from the morning on. */
+export function decideDay(weather: WeatherNow, date: string, air: AirOutlook | null = null): Decision {
+  const { now, zone } = weather;
+  const ahead = ({ from, to }: Span): Span => ({ from: Math.max(from, now), to });
+  const whole = ahead(dayBounds(zone, date));
+  const daytime = ahead(daytimeOf(zone, date));
+  const danger = worstDanger(weather, whole, air);
+  const concern = danger ?? nuisance(weather, daytime, air);
+  if (!concern) return dryVerdict(weather, daytime, 'dryDay');
+
+  const { from } = danger ? whole : daytime;
+  const isTimed = from === now || 'time' in concern.timing;
+  const timing = isTimed ? concern.timing : ({ phase: 'from', time: from } as const);
+  return { kind: 'concern', isDanger: danger !== null, topic: concern.topic, timing };
 }

@@ -85,3 +85,8 @@ it('gives the character a mood', () => {
     'windy',
   ]);
 });
+
+it('counts only a day’s snowy hours as snow', () => {
+  const { hours, zone } = fineWeather({ hours: (index) => ({ precipMm: 1, tempC: index < 20 ? -10 : 4 }) });
+  expect(advice.daySnowfallCm(hours, zone, '2026-05-05')).toBe(4);
+});

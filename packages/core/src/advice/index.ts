@@ -1,9 +1,10 @@
 export * from './bands';
-export type { Topic } from './concerns';
+export type { AirOutlook, Topic } from './concerns';
 export { conditionNow, RAIN_RATES } from './conditionNow';
 export * from './decision';
 export * from './mood';
 export * from './rainRisk';
+export * from './snowfall';
 export * from './strip';
 export * from './timeline';
 export * from './wear';

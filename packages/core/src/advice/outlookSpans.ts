@@ -1,4 +1,5 @@
 import type { WeatherNow } from '../forecast';
+import type { Zone } from '../schema';
 import { addDays, atLocalTime, dayBounds, HOUR_MS, localDate, localHour } from '../time';
 import type { Span } from './timeline';
 
@@ -12,9 +13,12 @@ export const restOfDay = ({ zone, now }: WeatherNow): Span => ({
   to: Math.max(dayBounds(zone, localDate(zone, now)).to, now + LEAST_SPAN_MS),
 });
 
-/** Tomorrow from the morning on, once it is evening. */
-export function tomorrowInView({ zone, now }: WeatherNow): Span | null {
-  if (localHour(zone, now) < EVENING_FROM_HOUR) return null;
-  const date = addDays(localDate(zone, now), 1);
-  return { from: atLocalTime(zone, date, MORNING_FROM_HOUR * 60), to: dayBounds(zone, date).to };
-}
+/** A day from the morning on. */
+export const daytimeOf = (zone: Zone, date: string): Span => ({
+  from: atLocalTime(zone, date, MORNING_FROM_HOUR * 60),
+  to: dayBounds(zone, date).to,
+});
+
+/** Tomorrow, once it is evening. */
+export const tomorrowInView = ({ zone, now }: WeatherNow): Span | null =>
+  localHour(zone, now) < EVENING_FROM_HOUR ? null : daytimeOf(zone, addDays(localDate(zone, now), 1));

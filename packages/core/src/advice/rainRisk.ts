@@ -42,3 +42,7 @@ export function rainFigure(period: Hour | Day): RainFigure | null {
   if (chancePct !== null) return { chancePct };
   return period.precipMm === null ? null : { amountMm: period.precipMm };
 }
+
+/** Whether a figure is high enough to plan for. */
+export const isWorthNoting = (figure: RainFigure | null): boolean =>
+  figure !== null && ('chancePct' in figure ? figure.chancePct >= POSSIBLE_FROM_PCT : figure.amountMm > 0);
