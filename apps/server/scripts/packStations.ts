@@ -1,7 +1,7 @@
 import { type Station as Listed, stations as listed } from '@neaps/tide-database';
 import { distanceKm } from '@weather/core/geo';
 import { round, sumOf } from '@weather/core/math';
-import { nearestSea } from '../src/geography';
+import { shoreNear } from '../src/geography';
 import type { Station } from '../src/tide/stations';
 import { writeAtlas } from './output';
 
@@ -12,6 +12,19 @@ const TIDELESS_M = 0.05;
 const BY_THE_SEA_KM = 1;
 /** A neighbour with this much tide shows that the sea there has one. */
 const TIDAL_NEIGHBOUR = { km: 25, tideM: 0.2 };
+
+/**
+ * Gauge networks, by the end of their ids, where stations are out of step with their neighbours by one to six
+ * hours, which can swap high water for low, or are listed in the wrong place.
+ */
+const UNTRUSTED = /^ticon\/.*-(sfwmd|nwfwmd|cm|ncdem|crms|unam|da_sat)$/;
+
+/** The Channel Coastal Observatory's names are shuffled in the database. Its ids and positions are right. */
+const nameOf = ({ id, name }: Listed): string =>
+  /^ticon\/(\w+)-.*-cco$/
+    .exec(id)?.[1]
+    ?.replaceAll('_', ' ')
+    .replace(/\b\w/g, (initial) => initial.toUpperCase()) ?? name;
 
 /** The database also lists current meters, and stations with no constituents or datum. Those give nothing. */
 function toStation(station: Listed): Station[] {
@@ -24,7 +37,7 @@ function toStation(station: Listed): Station[] {
   if (station.kind !== 'tide' || !mainM || meanLevel === undefined || zero === undefined) return [];
   return [
     {
-      name: station.name,
+      name: nameOf(station),
       latitude: station.latitude,
       longitude: station.longitude,
       datum,
@@ -44,10 +57,10 @@ function toStation(station: Listed): Station[] {
 }
 
 export function pack(): void {
-  const stations = listed.flatMap(toStation);
+  const stations = listed.filter(({ id }) => !UNTRUSTED.test(id)).flatMap(toStation);
   const isCutOff = (gauge: Station): boolean =>
     gauge.tideM < TIDELESS_M &&
-    (!nearestSea(gauge, BY_THE_SEA_KM) ||
+    (!shoreNear(gauge, BY_THE_SEA_KM) ||
       stations.some(
         (other) => other.tideM >= TIDAL_NEIGHBOUR.tideM && distanceKm(gauge, other) < TIDAL_NEIGHBOUR.km,
       ));

@@ -4,6 +4,7 @@ import { offsetPoint, seaAround, shoresAround } from './coastline';
 import { nearestOnEdge } from './edges';
 
 export interface Shore {
+  at: Point;
   /** Which way the beach faces. Null at sea, and where water lies all round. */
   seawardBearingDeg: number | null;
   sheltered: boolean;
@@ -17,17 +18,31 @@ const MIN_AGREEMENT = 0.15;
 /** Swell needs open water this long, over this much of the horizon. */
 const OPEN_WATER = { km: 25, arcDeg: 20 };
 
+/** Between a lagoon and the ocean, the ocean's beach is the one meant, if it is a short walk away. */
+const FAR_SIDE = { km: 1.5, deg: 120 };
+
+type Spot = ReturnType<typeof nearestOnEdge>;
+
+const kmTo = ({ x, y }: Spot): number => Math.sqrt(x * x + y * y);
 const bearingOf = (x: number, y: number): number => wrapDegrees(toDegrees(Math.atan2(x, y)));
 
-/** The nearest point of shore within reach. Far out at sea, the point itself. Null inland. */
-export function nearestSea(point: Point, reachKm: number): Point | null {
-  let [nearest, nearestKm] = [null as Point | null, reachKm];
-  for (const edge of shoresAround(point, reachKm)) {
-    const { x, y } = nearestOnEdge(edge);
-    const km = Math.hypot(x, y);
-    if (km <= nearestKm) [nearest, nearestKm] = [offsetPoint(point, x, y), km];
-  }
-  return nearest ?? (seaAround(point, reachKm)(0, 0) ? point : null);
+/** The nearest shore within reach, then the nearest on the far side, if the point is on a narrow strip of land. */
+function nearestShores(point: Point, reachKm: number): Point[] {
+  const spots = shoresAround(point, reachKm).map(nearestOnEdge);
+  const nearestOf = (some: Spot[], withinKm: number): Spot | undefined => {
+    let nearest: Spot | undefined;
+    for (const spot of some) if (kmTo(spot) <= withinKm) [nearest, withinKm] = [spot, kmTo(spot)];
+    return nearest;
+  };
+  const first = nearestOf(spots, reachKm);
+  if (!first) return [];
+  const isBehind = (spot: Spot): boolean =>
+    Math.abs(turnBetween(bearingOf(first.x, first.y), bearingOf(spot.x, spot.y))) > FAR_SIDE.deg;
+  const second = nearestOf(
+    spots.filter((spot) => kmTo(spot) <= FAR_SIDE.km && isBehind(spot)),
+    FAR_SIDE.km,
+  );
+  return (second ? [first, second] : [first]).map(({ x, y }) => offsetPoint(point, x, y));
 }
 
 /** The positions that are sea on rings round a point, nearest ring first. */
@@ -43,8 +58,7 @@ function seaOnRings(point: Point): { x: number; y: number; km: number }[] {
 function openArcDeg(point: Point): number {
   const blocked = new Uint8Array(360);
   for (const edge of shoresAround(point, OPEN_WATER.km)) {
-    const { x, y } = nearestOnEdge(edge);
-    if (x * x + y * y > OPEN_WATER.km ** 2) continue;
+    if (kmTo(nearestOnEdge(edge)) > OPEN_WATER.km) continue;
     const from = bearingOf(edge.x1, edge.y1);
     const to = from + turnBetween(from, bearingOf(edge.x2, edge.y2));
     for (let ray = Math.ceil(Math.min(from, to)); ray <= Math.max(from, to); ray++)
@@ -53,8 +67,8 @@ function openArcDeg(point: Point): number {
   return blocked.filter((isBlocked) => !isBlocked).length;
 }
 
-/** How the beach lies at a point from `nearestSea`. Its bearing is the mean direction of the sea round it. */
-export function describeShore(shore: Point): Shore {
+/** How the beach lies at a point of shore. Its bearing is the mean direction of the sea round it. */
+function describeShore(shore: Point): Shore {
   const sea = seaOnRings(shore);
   const east = sea.reduce((sum, { x, km }) => sum + x / km, 0);
   const north = sea.reduce((sum, { y, km }) => sum + y / km, 0);
@@ -62,7 +76,18 @@ export function describeShore(shore: Point): Shore {
   // The horizon is taken from the nearest ring, at the position most directly out to sea.
   const [lookout] = sea.sort((a, b) => a.km - b.km || (b.x - a.x) * east + (b.y - a.y) * north);
   return {
+    at: shore,
     seawardBearingDeg: facesOneWay ? wrapDegrees(round(bearingOf(east, north))) : null,
     sheltered: !lookout || openArcDeg(offsetPoint(shore, lookout.x, lookout.y)) < OPEN_WATER.arcDeg,
   };
+}
+
+/** The shore that serves a point. Far out at sea, the point itself. Null with no sea within reach. */
+export function shoreNear(point: Point, reachKm: number): Shore | null {
+  const [nearest, farSide] = nearestShores(point, reachKm);
+  if (!nearest)
+    return seaAround(point, reachKm)(0, 0) ? { at: point, seawardBearingDeg: null, sheltered: false } : null;
+  const shore = describeShore(nearest);
+  const other = shore.sheltered && farSide ? describeShore(farSide) : shore;
+  return other.sheltered ? shore : other;
 }

@@ -1,2 +1,2 @@
-export { searchPlaces } from './search';
+export { searchPlaces, warmPlaces } from './search';
 export { placeAt } from './toMatch';

@@ -44,3 +44,8 @@ export async function searchPlaces(
     complete: geocoded !== null,
   };
 }
+
+/** Loads the gazetteer and the names of areas, so that the first search does not wait for them. */
+export function warmPlaces(): void {
+  rankPlaces(readQuery('London, UK', 'en'), [], { language: 'en', count: 1 });
+}

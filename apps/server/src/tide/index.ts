@@ -4,7 +4,7 @@ import { sampleTide } from '@weather/core/sample';
 import type { Tide } from '@weather/core/schema';
 import { DAY_MS, floorTo, HOUR_MS, MINUTE_MS, toInstant } from '@weather/core/time';
 import type { Context } from '../context';
-import { describeShore, nearestSea, type Shore } from '../geography';
+import { shoreNear } from '../geography';
 import { cachedSea } from '../providers/open-meteo/marine';
 import { nullIfUnavailable } from '../upstream';
 import { estimateTide } from './estimate';
@@ -18,7 +18,7 @@ interface TideAnswer {
 }
 
 const COASTAL_KM = 10;
-const TIDAL_RIVER: Shore = { seawardBearingDeg: null, sheltered: true };
+const TIDAL_RIVER = { seawardBearingDeg: null, sheltered: true };
 
 /** A prediction holds the whole of today in any zone, and a week ahead for as long as it is kept. */
 const PREDICTION = { backMs: 25 * HOUR_MS, aheadMs: 8 * DAY_MS, keepMs: 12 * HOUR_MS };
@@ -41,17 +41,18 @@ function stationTide(
 /** A station's prediction where there is one, else the model's estimate. Inland places cost no provider call. */
 export async function tideAt(point: Point, context: Context): Promise<TideAnswer> {
   const { now, settings } = context;
-  const sea = nearestSea(point, COASTAL_KM);
+  const sea = shoreNear(point, COASTAL_KM);
   const station = stationFor(point, { bySea: sea !== null, commercial: settings.COMMERCIAL });
   if (!sea && !station) return { body: null, freshUntil: now + DAY_MS };
 
-  const shore = sea ? describeShore(sea) : TIDAL_RIVER;
+  const { seawardBearingDeg, sheltered } = sea ?? TIDAL_RIVER;
+  const shore = { seawardBearingDeg, sheltered };
   if (settings.sample)
     return { body: sampleTide(point, now, shore), freshUntil: floorTo(now, HOUR_MS) + HOUR_MS };
 
   // A station needs the provider only for waves, so it answers without them.
-  const model =
-    sea && (await (station ? cachedSea(context, sea).catch(nullIfUnavailable) : cachedSea(context, sea)));
+  const asked = sea && cachedSea(context, sea.at);
+  const model = await (station ? asked?.catch(nullIfUnavailable) : asked);
   const { levels = [], waves = [] } = model?.value ?? {};
   const freshUntil = Math.min(
     now + PREDICTION.keepMs,

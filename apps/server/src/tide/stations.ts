@@ -22,7 +22,7 @@ export interface Station extends Point {
 
 const STATION_REACH_KM = 25;
 /** An official station is preferred to one up to this much nearer. */
-const OFFICIAL_PREFERENCE_KM = 2;
+const OFFICIAL_PREFERENCE_KM = 5;
 /** Away from the sea, a gauge this near and with this much tide shows a tidal river or lagoon. */
 const TIDAL_WATER = { km: 5, tideM: 0.1 };
 
