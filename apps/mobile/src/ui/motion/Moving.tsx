@@ -23,6 +23,8 @@ export function Moving({ movement, size, children }: MovingProps): ReactNode {
     steps: steps.map((value, step) => ({
       value: styleValue(property, value, size),
       duration: durations[step],
+      // A step without its own type is a spring, whatever the transition says.
+      type: 'timing' as const,
     })),
   }));
   return (
