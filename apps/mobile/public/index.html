@@ -8,6 +8,7 @@
       content="Weather, air, pollen and tides as plain decisions. No ads, no tracking."
     />
     <meta name="referrer" content="no-referrer" />
+    <meta name="theme-color" content="#f6ebf7" />
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/icons/icon-192.png" />
@@ -20,14 +21,14 @@
       body {
         margin: 0;
         overflow: hidden;
-        background: #eaf3fd;
+        background: #f6ebf7;
       }
       #root {
         display: flex;
       }
       @media (prefers-color-scheme: dark) {
         body {
-          background: #1f2142;
+          background: #251a38;
         }
       }
     </style>
