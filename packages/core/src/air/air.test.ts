@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import {
   airNow,
   aqiBand,
+  aqiPosition,
   cleanestHours,
   hourlyIndex,
   indexFromPollutants,
@@ -22,6 +23,10 @@ test.each([
   ['us', [50, 51, 90, 100, 101, 150, 151, 200, 201, 300, 301, 700], [0, 1, 1, 1, 2, 2, 3, 3, 4, 4, 5, 5]],
 ])('%s bands apply to the number as shown, and an edge belongs to the lower one', (scale, indices, bands) => {
   expect(indices.map((index) => aqiBand(index, scale))).toEqual(bands);
+});
+
+test('the dial gives each band a sixth, and stops at its end', () => {
+  expect([0, 25, 150, 250, 900].map((index) => aqiPosition(index, 'us') * 6)).toEqual([0, 0.5, 3, 4.5, 6]);
 });
 
 describe('the index from pollutants', () => {

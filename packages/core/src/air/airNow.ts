@@ -4,6 +4,7 @@ import { type Figure, round } from '../math';
 import type { Air, AirHour, Pollutant } from '../schema';
 import { DAY_MS, toMs } from '../time';
 import { type AqiBand, aqiBand, reportedIndex } from './bands';
+import type { PollenVerdict } from './pollenOutlook';
 import { hourlyIndex, leadingPollutant } from './pollutants';
 
 export interface AqiReading {
@@ -51,4 +52,13 @@ export function airNow(air: Air, scale: AqiScale, now: number): AirNow | null {
     hours,
     worsens,
   };
+}
+
+/**
+ * Whether the pollen is the news. Air that calls for care always leads. Otherwise the user's own allergens do
+ * from a moderate level, and any pollen from a high one.
+ */
+export function pollenOutranksAir(pollen: PollenVerdict | null, { reading }: AirNow): boolean {
+  if (!pollen || (reading?.band ?? 0) >= CARE_BAND) return false;
+  return pollen.level === 'high' || (pollen.personal && pollen.level === 'moderate');
 }

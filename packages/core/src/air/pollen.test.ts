@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { pollenLevel, pollenOutlook, pollenVerdict } from '.';
+import { airNow, pollenLevel, pollenOutlook, pollenOutranksAir, pollenVerdict } from '.';
 import { POLLEN_TYPES } from '../schema';
 import { cleanAir, TEST_NOW } from '../testing';
 import { fixedZone, HOUR_MS } from '../time';
@@ -51,4 +51,15 @@ test('my allergens come first and alone decide the verdict', () => {
 
 test('an allergen without figures never passes for none', () => {
   expect(pollenVerdict(outlook({ olive: null }, ['olive', 'birch']))).toBeNull();
+});
+
+test.each([
+  [{ birch: 50 }, [], true],
+  [{ birch: 20 }, [], false],
+  [{ birch: 20 }, ['birch'], true],
+  [{ birch: 90 }, ['grass'], false],
+  [{ birch: 90, aqiEu: 65 }, ['birch'], false],
+])('with %o and the allergens %o, pollen leading is %s', (hours, allergens, leads) => {
+  const air = airNow(cleanAir({ hours }), 'eu', TEST_NOW);
+  expect(pollenOutranksAir(pollenVerdict(outlook(hours, allergens)), air)).toBe(leads);
 });
