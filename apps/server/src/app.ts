@@ -1,47 +1,50 @@
-import cors from '@fastify/cors';
-import Fastify, { type FastifyInstance } from 'fastify';
-import * as v from 'valibot';
-import { NAME, VERSION } from './about';
-import { DataCache, ReplyCache } from './cache';
+import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
+import { createHttpServer } from './httpServer';
+import { createLog, type Log } from './log';
 import { WEB_APP_DIR } from './paths';
-import { forecastRoute } from './routes/forecast';
-import { PLACE_ROUTES } from './routes/placeRoutes';
-import { describeIssues, sendProblem, sendUnavailable } from './routes/problems';
-import { sendReady } from './routes/sendReady';
+import { serveApi } from './routes/api';
+import { sendProblem, sendUnavailable } from './routes/problems';
+import { addSecurityHeaders } from './routes/securityHeaders';
 import { serveWebApp } from './routes/webApp';
+import { createServices } from './services';
 import type { Settings } from './settings';
-import { PRODUCTS, ProviderError, send, type Upstream } from './upstream';
+import { ProviderError } from './upstream';
+
+/** No route takes a body. */
+const BODY_LIMIT_BYTES = 1024;
 
 /** The whole server, not yet listening. */
-export function buildApp(settings: Settings): FastifyInstance {
-  const app = Fastify({ logger: { level: 'warn' } });
-  const cache = new DataCache();
-  const replies = new ReplyCache();
-  const userAgent = [`${NAME}/${VERSION}`, settings.CONTACT].join(' ').trim();
-  const upstream: Upstream = { ask: (call) => send(call, userAgent, PRODUCTS[call.product].timeoutMs) };
+export function buildApp(
+  settings: Settings,
+  { log = createLog(settings), webAppDir = WEB_APP_DIR }: { log?: Log; webAppDir?: string } = {},
+): FastifyInstance {
+  const services = createServices(settings, log);
+  const { REDIS_URL, METRICS_TOKEN, TRUST_PROXY } = settings;
 
-  void app.register(cors, { exposedHeaders: '*' });
-  app.get('/healthz', () => ({ status: 'ok' }));
-  for (const route of [forecastRoute, ...PLACE_ROUTES]) {
-    app.get(route.path, async (request, reply) => {
-      const query = v.safeParse(route.query, request.query, { abortPipeEarly: true });
-      if (!query.success) return sendProblem(reply, 400, describeIssues(query.issues));
-      const key = `${route.path} ${route.key(query.output)}`;
-      try {
-        const ready =
-          replies.fresh(key) ??
-          replies.store(
-            key,
-            await route.answer(query.output, { settings, now: Date.now(), cache, upstream }),
-          );
-        reply.hijack();
-        sendReady(request.raw, reply.raw, ready);
-      } catch (error) {
-        if (error instanceof ProviderError) return sendUnavailable(reply, error);
-        throw error;
-      }
-    });
-  }
-  serveWebApp(app, WEB_APP_DIR);
+  // Fastify's own logger stays off, since its messages quote addresses.
+  const app = Fastify({
+    serverFactory: (route) => createHttpServer(services.replies, route),
+    trustProxy: TRUST_PROXY.length > 0 && TRUST_PROXY,
+    bodyLimit: BODY_LIMIT_BYTES,
+    return503OnClosing: false,
+    frameworkErrors: (_error, _request, reply) => void sendProblem(reply, 400, 'The address is malformed.'),
+  });
+
+  app.setErrorHandler((error: FastifyError, request, reply) => {
+    if (error instanceof ProviderError) return sendUnavailable(reply, error);
+    const { statusCode = 500 } = error;
+    if (statusCode < 500) return sendProblem(reply, statusCode, 'This server does not take such a request.');
+    log.error({ err: error, route: request.routeOptions.url }, 'A request failed.');
+    return sendProblem(reply, 500, 'Something went wrong in the server.');
+  });
+  if (REDIS_URL && !settings.sample) app.addHook('onReady', () => services.shared.connect(REDIS_URL));
+  app.addHook('onClose', () => services.shared.close());
+
+  addSecurityHeaders(app);
+  void app.register(async (routes) => {
+    if (METRICS_TOKEN) (await import('./routes/metrics')).serveMetrics(routes, services, METRICS_TOKEN);
+    serveApi(routes, services);
+    serveWebApp(routes, webAppDir);
+  });
   return app;
 }

@@ -1,4 +1,4 @@
-import type { DataCache } from './cache';
+import type { Cache } from './cache';
 import type { Settings } from './settings';
 import type { Upstream } from './upstream';
 
@@ -7,7 +7,8 @@ export interface Context {
   settings: Settings;
   /** When the request came. */
   now: number;
-  cache: DataCache;
-  /** Charges this request's client, and keeps to its deadline. */
+  /** Answers inside the request's deadline. */
+  cache: Cache;
+  /** Charges this request's client. */
   upstream: Upstream;
 }

@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import * as v from 'valibot';
 
 const whole = (max: number) =>
@@ -27,6 +28,21 @@ const Flag = v.pipe(
 
 const HeaderText = v.pipe(v.string(), v.regex(/^[ -~]+$/, 'must be plain ASCII on one line'));
 
+const isProxy = (text: string): boolean =>
+  ['loopback', 'linklocal', 'uniquelocal'].includes(text) ||
+  (/[.:]/.test(text) && (ipaddr.isValid(text) || (ipaddr.isValidCIDR(text) && !text.endsWith('/0'))));
+
+const Proxies = v.pipe(
+  v.string(),
+  v.transform((text) => (/^(off|false)$/i.test(text) ? [] : text.split(/[\s,]+/).filter(Boolean))),
+  v.check(
+    (proxies) => proxies.every(isProxy),
+    "must list the proxies' addresses or ranges, such as loopback or 10.0.0.0/8",
+  ),
+);
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
+
 const Environment = v.object({
   PORT: v.optional(whole(65_535), '8787'),
   HOST: v.optional(v.string(), '127.0.0.1'),
@@ -38,8 +54,11 @@ const Environment = v.object({
   NWS_URL: v.optional(Origin, 'https://api.weather.gov'),
   REDIS_URL: v.optional(address(/^rediss?:\/\//i, 'redis://127.0.0.1:6379')),
   RATE_LIMIT: v.optional(whole(1e6), '120'),
-  TRUST_PROXY: v.optional(v.string()),
+  TRUST_PROXY: v.optional(Proxies, 'off'),
   COMMERCIAL: v.optional(Flag, 'false'),
+  CACHE_MB: v.optional(v.pipe(whole(65_536), v.minValue(1, 'must be at least 1')), '160'),
+  METRICS_TOKEN: v.optional(HeaderText),
+  LOG_LEVEL: v.optional(v.picklist(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`), 'info'),
 });
 
 /** The operator's settings under their own names. `sample` is only ever turned on by `--demo`. */
@@ -66,7 +85,8 @@ export function readSettings(environment: Record<string, string | undefined>, sa
   return settings;
 }
 
-export const usesFreeOpenMeteo = ({ OPEN_METEO_KEY, OPEN_METEO_URL }: Settings): boolean =>
-  OPEN_METEO_URL
-    ? /^(?!customer-).*\.open-meteo\.com$/.test(new URL(OPEN_METEO_URL).hostname) && !OPEN_METEO_KEY
-    : !OPEN_METEO_KEY;
+export function usesFreeOpenMeteo({ OPEN_METEO_KEY, OPEN_METEO_URL }: Settings): boolean {
+  const isOwnHost =
+    OPEN_METEO_URL !== undefined && !new URL(OPEN_METEO_URL).hostname.endsWith('.open-meteo.com');
+  return !OPEN_METEO_KEY && !isOwnHost;
+}

@@ -1,2 +1,3 @@
 export * from './dataCache';
+export * from './dataStore';
 export * from './replyCache';

@@ -4,9 +4,19 @@ import { createHash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 
 const SECOND_MS = 1000;
-const MAX_BYTES = 96 * 2 ** 20;
 /** An entry's headers, key and bookkeeping, roughly. */
-const ENTRY_BYTES = 1200;
+const ENTRY_BYTES = 1000;
+const ADDRESS_BYTES = 200;
+const ADDRESSES_SHARE = 1 / 16;
+
+export interface Answer<Body> {
+  /** Null is sent as 204. */
+  body: Body | null;
+  /** The reply is sent unchanged until then. */
+  freshUntil: number;
+  /** The `Expires` header, where it is not `freshUntil`. */
+  expiresAt?: number;
+}
 
 /** A reply that is ready to send. */
 export interface ReadyReply {
@@ -18,41 +28,71 @@ export interface ReadyReply {
   freshUntil: number;
 }
 
-interface Made {
-  body: unknown;
-  freshUntil: number;
-  expiresAt?: number;
-}
-
 const httpDate = (ms: number): string => new Date(ms).toUTCString();
 
-function prepare({ body, freshUntil, expiresAt = freshUntil }: Made, previous?: ReadyReply): ReadyReply {
-  const gzip = body === null ? null : gzipSync(JSON.stringify(body));
-  const etag = `W/"${createHash('sha1')
+function compress(body: unknown): Buffer {
+  const gzip = gzipSync(JSON.stringify(body));
+  // zlib's result is a slice, which would keep a far larger block alive.
+  return Buffer.allocUnsafeSlow(gzip.length).fill(gzip);
+}
+
+function prepare(
+  { body, freshUntil, expiresAt = freshUntil }: Answer<unknown>,
+  previous?: ReadyReply,
+): ReadyReply {
+  const gzip = body === null ? null : compress(body);
+  const digest = createHash('sha1')
     .update(gzip ?? '')
-    .digest('base64url')}"`;
+    .digest('base64url');
+  const etag = `W/"${digest}"`;
   // A date counts in seconds, so a body that changes twice within one takes the next.
-  const changedAt = Math.max(
-    floorTo(Date.now(), SECOND_MS),
-    previous ? Date.parse(previous.lastModified) + SECOND_MS : 0,
-  );
+  const earliest = previous ? Date.parse(previous.lastModified) + SECOND_MS : 0;
+  const changedAt = Math.max(floorTo(Date.now(), SECOND_MS), earliest);
   const lastModified = previous?.etag === etag ? previous.lastModified : httpDate(changedAt);
   return { gzip, etag, lastModified, expires: httpDate(expiresAt), freshUntil };
 }
 
+/** Compressed replies by key, and the key of each address that has been asked for. */
 export class ReplyCache {
-  private readonly replies = new LRUCache<string, ReadyReply>({
-    maxSize: MAX_BYTES,
-    sizeCalculation: ({ gzip }) => (gzip?.length ?? 0) + ENTRY_BYTES,
-  });
+  /** Requests that were answered from here. */
+  hits = 0;
+  private readonly replies: LRUCache<string, ReadyReply>;
+  private readonly keys: LRUCache<string, string>;
+
+  constructor(maxBytes: number) {
+    this.replies = new LRUCache({
+      maxSize: Math.floor(maxBytes * (1 - ADDRESSES_SHARE)),
+      sizeCalculation: ({ gzip }) => (gzip?.length ?? 0) + ENTRY_BYTES,
+    });
+    this.keys = new LRUCache({
+      maxSize: Math.floor(maxBytes * ADDRESSES_SHARE),
+      sizeCalculation: (key, url) => key.length + url.length + ADDRESS_BYTES,
+    });
+  }
+
+  get bytes(): number {
+    return this.replies.calculatedSize + this.keys.calculatedSize;
+  }
+
+  /** Notes that an address is valid and what it means, so that it need not be parsed again. */
+  link(url: string, key: string): void {
+    this.keys.set(url, key);
+  }
+
+  freshAt(url: string): ReadyReply | undefined {
+    const key = this.keys.get(url);
+    return key === undefined ? undefined : this.fresh(key);
+  }
 
   fresh(key: string): ReadyReply | undefined {
     const reply = this.replies.get(key);
-    return reply && reply.freshUntil > Date.now() ? reply : undefined;
+    if (!reply || reply.freshUntil <= Date.now()) return undefined;
+    this.hits += 1;
+    return reply;
   }
 
-  store(key: string, made: Made): ReadyReply {
-    const reply = prepare(made, this.replies.peek(key));
+  store(key: string, answer: Answer<unknown>): ReadyReply {
+    const reply = prepare(answer, this.replies.peek(key));
     this.replies.set(key, reply);
     return reply;
   }

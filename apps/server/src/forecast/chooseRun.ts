@@ -34,7 +34,7 @@ export async function chooseRun(point: Point, context: Context): Promise<ChosenR
     .catch(asFailure);
   if (!(first instanceof ProviderError)) return { ...first, source: 'open-meteo' };
 
-  const old = await context.cache.old<ModelRun>(key);
+  const old = context.cache.old<ModelRun>(key);
   const isRationed = first.reason === 'budget' || first.reason === 'client-share';
   if (old && isRationed && context.now - old.fetchedAt < OPEN_METEO_KEEP_MS.short) {
     return { ...old, source: 'open-meteo' };

@@ -2,14 +2,20 @@ import type { Problem } from '@weather/core/schema';
 import type { FastifyReply } from 'fastify';
 import { STATUS_CODES } from 'node:http';
 import type * as v from 'valibot';
-import type { FailureReason, ProviderError } from '../upstream';
+import { type FailureReason, isClientsOwn, type ProviderError } from '../upstream';
 
 export const PROBLEM_TYPE = 'application/problem+json';
 
+const DEFAULT_RETRY_MS = 30_000;
+
 const DETAILS: Partial<Record<FailureReason, string>> = {
   'client-limit': 'This client has asked about too many new places. Places that are cached still answer.',
+  'client-share':
+    "This client has used its share of today's provider calls. Places that are cached still answer.",
+  busy: 'Too many new places are being asked for at once.',
   budget: "The weather provider's quota is used up for now.",
   throttled: 'The weather provider has asked this server to slow down.',
+  paused: 'The weather provider has asked this server to wait.',
   timeout: 'The weather provider did not answer in time.',
   unreachable: 'The weather provider cannot be reached.',
 };
@@ -23,10 +29,13 @@ export function sendProblem(reply: FastifyReply, status: number, detail: string)
     .send(JSON.stringify(problem));
 }
 
-export function sendUnavailable(reply: FastifyReply, { reason, retryAfterMs }: ProviderError): FastifyReply {
+export function sendUnavailable(
+  reply: FastifyReply,
+  { reason, retryAfterMs = DEFAULT_RETRY_MS }: ProviderError,
+): FastifyReply {
   return sendProblem(
     reply.header('retry-after', Math.max(1, Math.ceil(retryAfterMs / 1000))),
-    reason === 'client-limit' ? 429 : 503,
+    isClientsOwn(reason) ? 429 : 503,
     DETAILS[reason] ?? 'The weather provider is not giving usable answers.',
   );
 }

@@ -1,15 +1,7 @@
 import { type Point, pointKey, truncatePoint } from '@weather/core/geo';
 import * as v from 'valibot';
+import type { Answer } from '../cache';
 import type { Context } from '../context';
-
-export interface Answer<Body> {
-  /** Null is sent as 204. */
-  body: Body | null;
-  /** The reply is sent unchanged until then. */
-  freshUntil: number;
-  /** The `Expires` header, where it is not `freshUntil`. */
-  expiresAt?: number;
-}
 
 interface Described<Body> {
   path: string;

@@ -8,26 +8,24 @@ function isUnchanged({ headers }: IncomingMessage, reply: ReadyReply): boolean {
   return tags ? tags.includes(reply.etag.slice(2)) : headers['if-modified-since'] === reply.lastModified;
 }
 
-/** The request's Cache-Control is for the phone's own HTTP cache, so it does not stop a 304. */
+/** The request's Cache-Control is meant for the phone's own HTTP cache, so it does not stop a 304. */
 export function sendReady(request: IncomingMessage, response: ServerResponse, reply: ReadyReply): void {
-  const headers = {
-    'access-control-allow-origin': '*',
-    'access-control-expose-headers': '*',
-    vary: 'accept-encoding',
-    etag: reply.etag,
-    expires: reply.expires,
-    'last-modified': reply.lastModified,
-  };
-  if (!reply.gzip) return void response.writeHead(204, headers).end();
-  if (isUnchanged(request, reply)) return void response.writeHead(304, headers).end();
-  const takesGzip = request.headers['accept-encoding']?.includes('gzip');
+  // prettier-ignore
+  const headers = [
+    'access-control-allow-origin', '*',
+    'x-content-type-options', 'nosniff',
+    'vary', 'accept-encoding',
+    'etag', reply.etag,
+    'expires', reply.expires,
+    'last-modified', reply.lastModified,
+  ];
+  if (!reply.gzip || isUnchanged(request, reply)) {
+    response.writeHead(reply.gzip ? 304 : 204, headers).end();
+    return;
+  }
+  const takesGzip = /gzip(?!\s*;\s*q=0(?![.\d]*[1-9]))/.test(request.headers['accept-encoding'] ?? '');
   const body = takesGzip ? reply.gzip : gunzipSync(reply.gzip);
-  response
-    .writeHead(200, {
-      ...headers,
-      'content-type': 'application/json; charset=utf-8',
-      'content-length': body.length,
-      ...(takesGzip && { 'content-encoding': 'gzip' }),
-    })
-    .end(body);
+  headers.push('content-type', 'application/json; charset=utf-8', 'content-length', `${body.length}`);
+  if (takesGzip) headers.push('content-encoding', 'gzip');
+  response.writeHead(200, headers).end(body);
 }

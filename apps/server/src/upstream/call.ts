@@ -13,8 +13,10 @@ export interface Call<Value> {
   headers?: Record<string, string>;
   /** What the provider charges for it. 1 unless given. */
   weight?: number;
-  /** Statuses besides 200 that are answers and not failures. */
+  /** Statuses besides 200 and 203 that are answers and not failures. */
   accepts?: readonly number[];
+  /** Reads from the body of a 429 how long to stay away. */
+  pauseMsFor?: (text: string) => number | undefined;
   /** Throws for a broken or empty reply, which then counts as the provider's failure. */
   read: (reply: ProviderReply) => Value;
 }
@@ -24,18 +26,37 @@ export interface Upstream {
   ask<Value>(call: Call<Value>): Promise<Value>;
 }
 
-/** Makes one call. The causes of failures are dropped, since they quote addresses and bodies. */
-export async function send<Value>(call: Call<Value>, userAgent: string, timeoutMs: number): Promise<Value> {
+/** MET's sign that a product's version is about to be withdrawn. The body is good. */
+export const DEPRECATED = 203;
+
+/** The causes of failures are dropped here and below, since they quote addresses and bodies. */
+export async function send(
+  call: Call<unknown>,
+  userAgent: string,
+  timeoutMs: number,
+): Promise<ProviderReply> {
   const signal = AbortSignal.timeout(timeoutMs);
-  let reply: ProviderReply;
   try {
     const response = await fetch(call.url, { headers: { 'user-agent': userAgent, ...call.headers }, signal });
-    reply = { status: response.status, headers: response.headers, text: await response.text() };
+    return { status: response.status, headers: response.headers, text: await response.text() };
   } catch {
     throw new ProviderError(signal.aborted ? 'timeout' : 'unreachable');
   }
-  if (reply.status !== 200 && !call.accepts?.includes(reply.status)) {
-    throw new ProviderError('status');
+}
+
+/** `Retry-After` is seconds or a date. */
+function retryAfterMs(headers: Headers): number | undefined {
+  const text = headers.get('retry-after') ?? '';
+  const ms = /^\d+$/.test(text) ? Number(text) * 1000 : Date.parse(text) - Date.now();
+  return ms > 0 ? ms : undefined;
+}
+
+export function readReply<Value>(call: Call<Value>, reply: ProviderReply): Value {
+  const { status, headers, text } = reply;
+  if (status === 429) throw new ProviderError('throttled', retryAfterMs(headers) ?? call.pauseMsFor?.(text));
+  if (status === 401 || status === 403) throw new ProviderError('blocked', retryAfterMs(headers));
+  if (status !== 200 && status !== DEPRECATED && !call.accepts?.includes(status)) {
+    throw new ProviderError(status >= 500 ? 'failed' : 'rejected');
   }
   try {
     return call.read(reply);

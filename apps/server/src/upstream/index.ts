@@ -1,3 +1,5 @@
-export * from './call';
+export type { Shortage } from './budget';
+export type { ProviderReply, Upstream } from './call';
 export * from './errors';
-export * from './products';
+export * from './providers';
+export * from './windows';

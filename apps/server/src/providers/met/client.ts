@@ -11,7 +11,6 @@ const PATHS = {
   alerts: 'metalerts/2.0/current.json',
 };
 
-const DEPRECATED = 203;
 const NOT_MODIFIED = 304;
 const NOT_COVERED = [404, 422];
 /** Serves when `Expires` is missing or already past. */
@@ -68,7 +67,7 @@ function toWanted<Schema extends v.GenericSchema, Value>(
         product: `met-${product}`,
         url: `${settings.MET_URL}/weatherapi/${PATHS[product]}?${query.toString()}`,
         headers: previous?.lastModified ? { 'if-modified-since': previous.lastModified } : {},
-        accepts: [DEPRECATED, NOT_MODIFIED, ...(notCovered === undefined ? [] : NOT_COVERED)],
+        accepts: [NOT_MODIFIED, ...(notCovered === undefined ? [] : NOT_COVERED)],
         read: (reply) => read(reply, previous),
       }),
   };

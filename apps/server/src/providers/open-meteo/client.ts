@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@weather/core/time';
 import * as v from 'valibot';
 import type { Context } from '../../context';
 
@@ -33,6 +34,16 @@ function weightOf(params: Params): number {
   return Math.max(1, variables.length / 10);
 }
 
+/** A 429 names the limit that was passed, and each count starts again on the UTC minute, hour or day. */
+function pauseMsFor(reason: string): number | undefined {
+  const spanMs = [
+    { word: /daily/i, spanMs: DAY_MS },
+    { word: /hourly/i, spanMs: HOUR_MS },
+    { word: /minutely/i, spanMs: MINUTE_MS },
+  ].find(({ word }) => word.test(reason))?.spanMs;
+  return spanMs && spanMs - (Date.now() % spanMs);
+}
+
 /** Asks one of Open-Meteo's products. Series come with `time` in UTC seconds. */
 export function askOpenMeteo<Schema extends v.GenericSchema, Value>(
   { settings, upstream }: Context,
@@ -49,6 +60,7 @@ export function askOpenMeteo<Schema extends v.GenericSchema, Value>(
     product: `open-meteo-${product}`,
     url: `${origin}${path}?${query.toString()}`,
     weight: weightOf(params),
+    pauseMsFor,
     accepts: noData === undefined ? [] : [400],
     read: ({ status, text }) =>
       status === 400 && noData !== undefined && /no data/i.test(text)

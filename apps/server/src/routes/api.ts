@@ -1,0 +1,33 @@
+import type { FastifyInstance } from 'fastify';
+import * as v from 'valibot';
+import type { Services } from '../services';
+import { forecastRoute } from './forecast';
+import { describeApi } from './openapi';
+import { PLACE_ROUTES } from './placeRoutes';
+import { describeIssues, sendProblem } from './problems';
+import { sendReady } from './sendReady';
+
+const ROUTES = [forecastRoute, ...PLACE_ROUTES];
+
+export function serveApi(app: FastifyInstance, { replies, contextFor, settings }: Services): void {
+  app.get('/healthz', (_, reply) =>
+    reply.header('cache-control', 'no-store').send({ status: 'ok', sample: settings.sample }),
+  );
+  app.get('/openapi.json', () => describeApi(ROUTES));
+
+  for (const route of ROUTES) {
+    app.get(route.path, { helmet: false }, async (request, reply) => {
+      const query = v.safeParse(route.query, request.query, { abortPipeEarly: true });
+      if (!query.success) return sendProblem(reply, 400, describeIssues(query.issues));
+      const key = `${route.path} ${route.key(query.output)}`;
+      let ready = replies.fresh(key);
+      if (!ready) {
+        const answer = await route.answer(query.output, contextFor(request.ip));
+        // Requests that waited on the same call need not each compress the result.
+        ready = replies.fresh(key) ?? replies.store(key, answer);
+      }
+      replies.link(request.url, key);
+      sendReady(request.raw, reply.hijack().raw, ready);
+    });
+  }
+}

@@ -1,0 +1,42 @@
+import { DataCache, DataStore, ReplyCache } from './cache';
+import type { Context } from './context';
+import type { Log } from './log';
+import type { Settings } from './settings';
+import { SharedStore } from './sharedStore';
+import { Providers } from './upstream';
+
+/** The app gives up after ten seconds. */
+const DEADLINE_MS = 8500;
+
+/** What lives as long as the server does. */
+export interface Services {
+  settings: Settings;
+  log: Log;
+  shared: SharedStore;
+  providers: Providers;
+  store: DataStore;
+  replies: ReplyCache;
+  contextFor: (clientAddress: string) => Context;
+}
+
+export function createServices(settings: Settings, log: Log): Services {
+  const halfBytes = settings.CACHE_MB * 2 ** 19;
+  const shared = new SharedStore(log);
+  const providers = new Providers(settings, shared, log);
+  const store = new DataStore(halfBytes, shared);
+  const cache = new DataCache(store, () => providers.budget.shortage(Date.now()));
+  return {
+    settings,
+    log,
+    shared,
+    providers,
+    store,
+    replies: new ReplyCache(halfBytes),
+    contextFor: (clientAddress) => ({
+      settings,
+      now: Date.now(),
+      cache: cache.forRequest(DEADLINE_MS),
+      upstream: providers.forRequest(clientAddress),
+    }),
+  };
+}
