@@ -1,0 +1,61 @@
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('burnt', () => ({ toast: jest.fn() }));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
+
+jest.mock('expo-localization', () => {
+  const { device } = require('./device');
+  return {
+    getLocales: () =>
+      device.locales.map((languageTag) => {
+        const [languageCode, regionCode = null] = languageTag.split('-');
+        return { languageTag, languageCode, regionCode, temperatureUnit: null };
+      }),
+    getCalendars: () => [{ uses24hourClock: device.uses24hourClock, timeZone: process.env.TZ }],
+  };
+});
+
+jest.mock('expo-location', () => {
+  const { device } = require('./device');
+  const permission = () => ({
+    status: device.permission,
+    granted: device.permission === 'granted',
+    canAskAgain: device.permission !== 'denied',
+  });
+  return {
+    Accuracy: { Low: 2 },
+    PermissionStatus: { GRANTED: 'granted', DENIED: 'denied', UNDETERMINED: 'undetermined' },
+    getForegroundPermissionsAsync: async () => permission(),
+    requestForegroundPermissionsAsync: jest.fn(async () => {
+      if (device.permission === 'undetermined') device.permission = device.answer;
+      return permission();
+    }),
+    getCurrentPositionAsync: jest.fn(async () => {
+      if (!device.position) throw new Error('Location request timed out');
+      return { coords: device.position };
+    }),
+    getLastKnownPositionAsync: jest.fn(async () => null),
+  };
+});
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { LOW: 4, DEFAULT: 5, HIGH: 6 },
+  getPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true, canAskAgain: true })),
+  requestPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true, canAskAgain: true })),
+  scheduleNotificationAsync: jest.fn(async ({ identifier }) => identifier),
+  setNotificationChannelAsync: jest.fn(async () => null),
+  setNotificationHandler: jest.fn(),
+  useLastNotificationResponse: jest.fn(() => null),
+}));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-widgets', () => ({ createWidget: jest.fn(() => ({ updateTimeline: jest.fn() })) }));

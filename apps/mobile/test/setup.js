@@ -1,0 +1,33 @@
+import { server } from './backend';
+import { NOW } from './clock';
+import { resetDevice } from './device';
+import { createFile, emptyFile } from './sqlite';
+
+// What Node has and Hermes lacks.
+for (const name of [
+  'PluralRules',
+  'Locale',
+  'RelativeTimeFormat',
+  'ListFormat',
+  'DisplayNames',
+  'Segmenter',
+]) {
+  delete Intl[name];
+}
+delete Array.prototype.toSorted;
+delete globalThis.crypto;
+
+beforeAll(async () => {
+  server.listen({ onUnhandledRequest: 'error' });
+  await createFile();
+});
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: NOW });
+  jest.clearAllMocks();
+  resetDevice();
+  emptyFile();
+  server.resetHandlers();
+});
+
+afterAll(() => server.close());

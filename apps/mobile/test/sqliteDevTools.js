@@ -1,0 +1,3 @@
+// The real module dials the development server.
+exports.registerDatabaseForDevToolsAsync = async () => {};
+exports.unregisterDatabaseForDevToolsAsync = async () => {};
