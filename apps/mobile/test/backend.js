@@ -17,6 +17,7 @@ const answer = (endpoint, body) =>
 
 /** The stand-in backend. Until a test says otherwise, it serves sample weather labelled as real. */
 export const server = setupServer(
+  http.get('*/healthz', () => HttpResponse.json({ sample: false })),
   answer('forecast', (point) => asReal(sample().localSampleForecast(point, Date.now()), 'open-meteo')),
   answer('air', (point) => asReal(sample().sampleAir(point, Date.now()), 'open-meteo')),
   answer('tide', (point) => asReal(sample().localSampleTide(point, Date.now()), 'open-meteo')),

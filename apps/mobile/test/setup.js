@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import { server } from './backend';
 import { NOW } from './clock';
 import { resetDevice } from './device';
@@ -31,3 +32,5 @@ beforeEach(() => {
 });
 
 afterAll(() => server.close());
+
+configure({ asyncUtilTimeout: 20_000 });

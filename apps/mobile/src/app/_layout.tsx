@@ -1,1 +1,2 @@
-export { Slot as default } from 'expo-router';
+export { AppShell as default } from '@/features/shell/AppShell';
+export { ErrorBoundary } from 'expo-router';

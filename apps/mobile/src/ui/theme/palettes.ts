@@ -53,7 +53,7 @@ function grow([page, ink, accent, skyTop, horizon, land]: Seed, dark: boolean): 
     well: dark ? mix(page, glow, 0.2) : mix(page, accent, 0.035),
     line: mix(card, accent, dark ? 0.18 : 0.14),
     ink,
-    inkSoft: mix(ink, page, dark ? 0.2 : 0.24),
+    inkSoft: mix(ink, page, dark ? 0.1 : 0.14),
     accent,
     onAccent: dark ? page : '#ffffff',
     rain: dark ? '#94c4ff' : '#1f5fb8',

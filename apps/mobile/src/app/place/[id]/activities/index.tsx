@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { DetailRoute } from '@/components/detail/DetailRoute';
+import { ActivitiesScreen } from '@/features/activities/ActivitiesScreen';
+
+export default function ActivitiesRoute(): ReactNode {
+  return <DetailRoute>{(place) => <ActivitiesScreen place={place} />}</DetailRoute>;
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { DetailRoute } from '@/components/detail/DetailRoute';
+import { AirScreen } from '@/features/air/AirScreen';
+
+export default function AirRoute(): ReactNode {
+  return <DetailRoute>{(place) => <AirScreen place={place} />}</DetailRoute>;
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { DetailRoute } from '@/components/detail/DetailRoute';
+import { DayScreen } from '@/features/day/DayScreen';
+
+export default function DayRoute(): ReactNode {
+  return <DetailRoute>{(place) => <DayScreen place={place} />}</DetailRoute>;
+}

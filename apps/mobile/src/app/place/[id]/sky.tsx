@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { DetailRoute } from '@/components/detail/DetailRoute';
+import { SkyScreen } from '@/features/sky/SkyScreen';
+
+export default function SkyRoute(): ReactNode {
+  return <DetailRoute>{(place) => <SkyScreen place={place} />}</DetailRoute>;
+}

@@ -1,0 +1,44 @@
+import { useLingui } from '@lingui/react/macro';
+import { againstYesterday, type Garment, whatToWear } from '@weather/core/advice';
+import type { WeatherNow } from '@weather/core/forecast';
+import type { ReactNode } from 'react';
+import { useVoice } from '@/sync/hooks';
+import { Card, Icon, type IconName, radius, Row, space, Text, useTheme } from '@/ui';
+import { comparisonLine, garmentName } from '@/wording/wear';
+
+const iconFor = (garment: Garment): IconName => {
+  if (garment === 'hatAndGloves') return 'hat';
+  return garment === 'water' ? 'bottle' : garment;
+};
+
+export function WearCard({ weather }: { weather: WeatherNow }): ReactNode {
+  const { t } = useLingui();
+  const voice = useVoice();
+  const { colors } = useTheme();
+  const garments = whatToWear(weather);
+  const comparison = againstYesterday(weather);
+  if (garments.length === 0) return null;
+  return (
+    <Card title={t`What to wear`} icon="tshirt">
+      <Row wrap role="list">
+        {garments.map((garment) => (
+          <Row
+            key={garment}
+            role="listitem"
+            style={{
+              maxWidth: '100%',
+              paddingHorizontal: space.md,
+              paddingVertical: space.sm,
+              borderRadius: radius.md,
+              backgroundColor: colors.well,
+            }}
+          >
+            <Icon name={iconFor(garment)} size={24} color="accent" />
+            <Text variant="strong">{garmentName(voice, garment)}</Text>
+          </Row>
+        ))}
+      </Row>
+      {comparison && <Text color="inkSoft">{comparisonLine(voice, comparison)}</Text>}
+    </Card>
+  );
+}

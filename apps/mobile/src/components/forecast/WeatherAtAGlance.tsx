@@ -1,0 +1,76 @@
+import { useLingui } from '@lingui/react/macro';
+import { decide, moodNow } from '@weather/core/advice';
+import type { Place } from '@weather/core/device';
+import type { WeatherNow } from '@weather/core/forecast';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useVoice } from '@/sync/hooks';
+import { Character, Row, Skeleton, space, Stack, Text, useIsWide, useTextScale } from '@/ui';
+import { conditionName } from '@/wording/conditions';
+import { decisionLine } from '@/wording/decision';
+import { formatQuantity, formatTemp } from '@/wording/figures';
+import { usePlaceLook } from './PlaceSky';
+import { useAirOutlook } from './useAirOutlook';
+
+const CHARACTER = { shareOfWidth: 0.48, most: 200, wide: 240 };
+/** Room for two lines, so that the page holds still when the sentence changes. */
+const DECISION_HEIGHT = 68;
+
+function useCharacterSize(): number {
+  const { width } = useWindowDimensions();
+  return useIsWide() ? CHARACTER.wide : Math.min(CHARACTER.most, Math.round(width * CHARACTER.shareOfWidth));
+}
+
+/** The sentence to act on, the temperature and the character. */
+export function WeatherAtAGlance({ place, weather }: { place: Place; weather: WeatherNow }): ReactNode {
+  const { t } = useLingui();
+  const voice = useVoice();
+  const air = useAirOutlook(place);
+  const { condition, isDay } = usePlaceLook(place);
+  const size = useCharacterSize();
+  const isWide = useIsWide();
+  const isLargeText = useTextScale() > 1.3;
+
+  const { tempC = null, feelsLikeC = null } = weather.current ?? {};
+  const feelsLike = formatTemp(voice, feelsLikeC);
+  const sky = conditionName(voice, condition, isDay);
+  const decision = (
+    <View style={{ minHeight: isWide ? 0 : DECISION_HEIGHT, justifyContent: 'center' }}>
+      <Text variant="title">{decisionLine(voice, decide(weather, air), weather.zone)}</Text>
+    </View>
+  );
+  return (
+    <Stack gap="xxs">
+      {!isWide && decision}
+      <Row wrap={isLargeText} gap="xxs" justify="space-between">
+        <Stack gap="xxs" style={{ flexShrink: 1, paddingBottom: space.md }}>
+          {isWide && decision}
+          <View accessible role="img" aria-label={formatQuantity(voice, 'temp', tempC)}>
+            <Text variant="display">{formatTemp(voice, tempC)}</Text>
+          </View>
+          <Text variant="strong">{sky}</Text>
+          {feelsLikeC !== null && <Text color="inkSoft">{t`Feels like ${feelsLike}`}</Text>}
+        </Stack>
+        <View style={{ marginStart: 'auto', marginBottom: -space.xxl }}>
+          <Character
+            condition={condition}
+            isDay={isDay}
+            mood={moodNow(weather, air?.hours)}
+            size={size}
+            label={sky}
+          />
+        </View>
+      </Row>
+    </Stack>
+  );
+}
+
+/** The same shape while the first forecast loads. */
+export function WeatherPlaceholder(): ReactNode {
+  return (
+    <Stack gap="xl" style={{ opacity: 0.5, paddingVertical: space.md }}>
+      <Skeleton height={DECISION_HEIGHT - space.xl} width="80%" />
+      <Skeleton height={useCharacterSize() - 2 * space.xxl} width="40%" />
+    </Stack>
+  );
+}

@@ -1,0 +1,2 @@
+export { HourList as LateHourList } from './hours/HourList';
+export { Summaries as LateSummaries } from './Summaries';

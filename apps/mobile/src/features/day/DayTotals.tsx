@@ -1,0 +1,39 @@
+import { useLingui } from '@lingui/react/macro';
+import { daySnowfallCm } from '@weather/core/advice';
+import { maxOf } from '@weather/core/math';
+import type { Day, Hour, Zone } from '@weather/core/schema';
+import type { ReactNode } from 'react';
+import { Fact } from '@/components/detail/Fact';
+import { useVoice } from '@/sync/hooks';
+import { Card, Grid } from '@/ui';
+import { uvWord, windWord } from '@/wording/bands';
+import { formatNumber, formatPercent, formatQuantity } from '@/wording/figures';
+import { gustsUpTo } from '@/wording/periods';
+
+export function DayTotals({ day, hours, zone }: { day: Day; hours: Hour[]; zone: Zone }): ReactNode {
+  const { t } = useLingui();
+  const voice = useVoice();
+  const snowCm = daySnowfallCm(hours, zone, day.date);
+  const chance = formatPercent(voice, day.precipProbMaxPct);
+  const chanceNote = day.precipProbMaxPct === null ? undefined : t`${chance} chance`;
+  return (
+    <Card>
+      <Grid minWidth={88}>
+        {snowCm > 0 && (
+          <Fact label={t`New snow`} value={formatQuantity(voice, 'snow', snowCm)} note={chanceNote} />
+        )}
+        <Fact
+          label={t`Precipitation`}
+          value={formatQuantity(voice, 'precip', day.precipMm)}
+          note={snowCm > 0 ? t`As melted water` : chanceNote}
+        />
+        <Fact
+          label={t`Strongest wind`}
+          value={formatQuantity(voice, 'wind', day.windMaxMs)}
+          note={gustsUpTo(voice, maxOf(hours.map((hour) => hour.gustMs))) ?? windWord(voice, day.windMaxMs)}
+        />
+        <Fact label={t`Highest UV`} value={formatNumber(voice, day.uvMax)} note={uvWord(voice, day.uvMax)} />
+      </Grid>
+    </Card>
+  );
+}

@@ -1,0 +1,199 @@
+import { BERGEN, BERLIN, manyPlaces, testPlace } from '@test/places';
+import { NOW, renderApp, restart } from '@test/app';
+import { goOffline, goOnline, reply } from '@test/backend';
+import { toasts } from '@test/device';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { composeForecast } from '@weather/core/forecast';
+import { fineForecast, fineHours } from '@weather/core/testing';
+import { HOUR_MS, MINUTE_MS, toInstant, toMs, zoneFromName } from '@weather/core/time';
+import { RefreshControl } from 'react-native';
+import { changeSettings } from '@/sync/settings';
+import { layOutLists, openForecast, RAIN, TOWN } from '@test/forecast';
+
+const picture = (name) => screen.getByRole('img', { name });
+const dayRow = (name) => screen.getByRole('button', { name });
+
+describe('Home', () => {
+  it('acceptance check 12: 30 °C at 60% humidity feels like 33°, beside every other current value', async () => {
+    await openForecast({
+      hours: (index) => ({ tempC: index < -8 ? 26 : 30, windDirDeg: 0, pressureHpa: 1013.25 }),
+    });
+
+    expect(screen.getByText('Feels like 33°')).toBeOnTheScreen();
+    expect(picture('30°C')).toBeOnTheScreen();
+    expect(picture('Mostly sunny')).toBeOnTheScreen();
+    expect(picture('Humidity, 60%, Moderate')).toBeOnTheScreen();
+    expect(picture('Pressure, 1,013 hPa, Steady')).toBeOnTheScreen();
+    expect(picture(/^UV index, 2, Low/)).toBeOnTheScreen();
+    expect(picture('Dew point, 7°, Fresh')).toBeOnTheScreen();
+    expect(picture('Cloud cover, 30%, Mostly clear')).toBeOnTheScreen();
+    expect(picture(/^Wind, 3 m\/s, Light breeze, From the north/)).toBeOnTheScreen();
+    expect(screen.getByText('Dry and hot, take water')).toBeOnTheScreen();
+    expect(screen.getByText('Today is 4° warmer than yesterday')).toBeOnTheScreen();
+    expect(screen.getByText('T-shirt')).toBeOnTheScreen();
+    expect(screen.getByRole('link', { name: 'Open-Meteo' })).toBeOnTheScreen();
+  });
+
+  it('acceptance check 7: with °F set, every temperature converts at once, offline too', async () => {
+    await openForecast({ hours: { tempC: -17.9, dewPointC: -20, windMs: 1, pressureHpa: 1013.25 } });
+    layOutLists();
+    goOffline();
+    await act(() => changeSettings({ tempUnit: 'F', pressureUnit: 'inHg' }));
+
+    expect(picture('0°F')).toBeOnTheScreen();
+    expect(screen.getByText('Feels like 0°')).toBeOnTheScreen();
+    expect(picture(/^Dew point, −4°/)).toBeOnTheScreen();
+    expect(picture(/^09:00, Mostly sunny, 0°/)).toBeOnTheScreen();
+    expect(dayRow(/^Tomorrow.*High 0°, low 0°/)).toBeOnTheScreen();
+    expect(picture(/^Pressure, 29.92 inHg/)).toBeOnTheScreen();
+    expect(screen.queryAllByText(/−18°|−20°|−0°|°C/)).toEqual([]);
+  });
+
+  it('draws a reply that has only a few fields, with gaps for the rest', async () => {
+    reply('forecast', {
+      fetchedAt: toInstant(NOW),
+      current: { tempC: 30, humidityPct: 60, pressureHpa: 1012.3, conditionCode: 'lightrain' },
+      hourly: [{ time: toInstant(NOW), tempC: 30, precipMm: 0.4 }],
+    });
+    await renderApp({ places: [TOWN] });
+
+    expect(await screen.findByText('Feels like 33°')).toBeOnTheScreen();
+    expect(screen.getByText('Umbrella needed now')).toBeOnTheScreen();
+    expect(picture('Wind, –, No data')).toBeOnTheScreen();
+    expect(dayRow(/^Today, Rest of the day.*Precipitation 0.4\smm/)).toBeOnTheScreen();
+  });
+
+  it('says dry now and rain soon in the character, the decision line and the strip', async () => {
+    const quarter = toMs('2026-05-04T20:45:00Z');
+    await openForecast({
+      now: quarter + 10 * MINUTE_MS,
+      hours: (index) => (index >= 0 && index < 3 ? { ...RAIN, cloudPct: 95 } : undefined),
+      nowcast: [0, 0, 0.4, 0.4, 0.4, 0.4, 0.4, 0.4].map((precipMm, index) => ({
+        time: toInstant(quarter + index * 15 * MINUTE_MS),
+        precipMm,
+      })),
+    });
+    layOutLists();
+
+    expect(picture('Cloudy')).toBeOnTheScreen();
+    expect(picture(/^Now, 20:00, Cloudy/)).toBeOnTheScreen();
+    expect(screen.getByText('Umbrella needed after 21:15')).toBeOnTheScreen();
+    expect(picture('Dry now, rain from 21:15')).toBeOnTheScreen();
+    expect(screen.queryByText('Hourly detail only')).toBeNull();
+  });
+
+  it('leads with a storm, shows one missing hour as a gap, and keeps a day’s sky for its waking hours', async () => {
+    const changes = {
+      2: { tempC: null },
+      6: { ...RAIN, conditionCode: 'rainandthunder' },
+      19: { conditionCode: 'lightrain', precipMm: 0.3 },
+    };
+    await openForecast({
+      hours: (index) => ({ tempC: 29, cloudPct: 0, conditionCode: 'clearsky', ...changes[index] }),
+    });
+    layOutLists();
+
+    expect(screen.getByText('Thunderstorms after 14:00, plan to be indoors')).toBeOnTheScreen();
+    expect(screen.queryByText('Sunscreen')).toBeNull();
+    expect(screen.getByText('Hourly detail only')).toBeOnTheScreen();
+    expect(picture(/^10:00, Sunny, Chance/)).toHaveTextContent(/–/);
+    expect(dayRow(/^Tomorrow, Sunny/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/The temperature ranges from 29° to 29°/)).toBeOnTheScreen();
+  });
+
+  it('is whole and truthful on MET alone: no chance, gusts or past hours', async () => {
+    const hours = fineHours(NOW, 170, (index) => ({
+      ...(index === 7 && RAIN),
+      precipProbPct: null,
+      gustMs: null,
+    }));
+    const parts = { fetchedAt: NOW, source: 'met', elevationM: 5, nearestTown: null, nowcast: [] };
+    reply('forecast', composeForecast({ ...parts, zone: TOWN.zone, hours }, NOW));
+    await renderApp({ places: [TOWN] });
+
+    expect(await screen.findByText('Umbrella needed after 15:00')).toBeOnTheScreen();
+    expect(dayRow(/^Today, Rest of the day.*Precipitation 1.5\smm$/)).toBeOnTheScreen();
+    expect(picture('Wind, 3 m/s, Light breeze, From the west')).toBeOnTheScreen();
+    expect(screen.queryByText(/yesterday$|yesterday's$|Today's peak/)).toBeNull();
+    expect(screen.queryAllByLabelText(/Chance of precipitation/)).toEqual([]);
+    expect(screen.getByText('This forecast is adapted from MET Norway.')).toBeOnTheScreen();
+  });
+});
+
+describe('Home’s clock', () => {
+  const open = (timezone, instant, hours) => {
+    const now = toMs(instant);
+    return openForecast({
+      now,
+      hours,
+      place: { ...testPlace({ timezone }), zone: zoneFromName(timezone, now) },
+    });
+  };
+
+  it('is the place’s own: Friday 08:00 in Auckland', async () => {
+    await open('Pacific/Auckland', '2026-06-11T20:00:00Z');
+    expect(screen.getByText('08:00')).toBeOnTheScreen();
+    expect(dayRow(/^Tomorrow/)).toHaveTextContent(/^Sat/);
+  });
+
+  it('labels Kolkata’s hours at half past', async () => {
+    await open('Asia/Kolkata', '2026-05-04T06:40:00Z');
+    layOutLists();
+    expect(screen.getByText('12:10')).toBeOnTheScreen();
+    expect(picture(/^12:30, /)).toBeOnTheScreen();
+  });
+
+  it('moves a stored forecast on while offline, and gives it up after 48 hours', async () => {
+    const evening = toMs('2026-05-04T22:00:00Z');
+    await openForecast({ now: evening, hours: (index) => ({ tempC: index === 11 ? 21 : 15 }) });
+    const reopen = async (hoursLater) => {
+      screen.unmount();
+      restart();
+      await renderApp({ now: evening + hoursLater * HOUR_MS });
+    };
+
+    goOffline();
+    await reopen(11);
+    expect(await screen.findByRole('img', { name: '21°C' })).toBeOnTheScreen();
+    expect(dayRow(/^Tomorrow/)).toHaveTextContent(/^Wed/);
+    expect(screen.getByText(/^Updated .*\d\d:\d\d$/)).toBeOnTheScreen();
+    act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+    await waitFor(() => expect(toasts()).toEqual(["You're offline"]));
+
+    await reopen(49);
+    expect((await screen.findAllByText('Data out of date'))[0]).toBeOnTheScreen();
+    expect(screen.queryByText(/Feels like/)).toBeNull();
+    goOnline();
+    reply('forecast', fineForecast({ now: Date.now() }));
+    fireEvent.press((await screen.findAllByRole('button', { name: 'Retry' }))[0]);
+    expect(await screen.findByText('Feels like 15°')).toBeOnTheScreen();
+  });
+});
+
+describe('Home’s pages', () => {
+  const title = () => screen.getByRole('heading', { name: /^(Town \d+|Bergen|Berlin)$/ });
+
+  it('turn by swipe and by button, and only those near the visible one are drawn', async () => {
+    await renderApp({ places: manyPlaces(6) });
+    await screen.findByText(/^Feels like/);
+    expect(title()).toHaveTextContent('Town 1');
+    expect(screen.getAllByText(/^Town \d$/, { includeHiddenElements: true })).toHaveLength(2);
+
+    fireEvent(screen.getByTestId('pager'), 'pageSelected', { nativeEvent: { position: 1 } });
+    await waitFor(() => expect(title()).toHaveTextContent('Town 2'));
+    fireEvent.press(screen.getByRole('button', { name: 'Next place' }));
+    await waitFor(() => expect(title()).toHaveTextContent('Town 3'));
+    expect(picture('Place 3 of 6')).toBeOnTheScreen();
+    expect(screen.getAllByText(/^Town \d$/, { includeHiddenElements: true })).toHaveLength(3);
+  });
+
+  it('keep one place’s failure to its own card', async () => {
+    reply('forecast', ({ latitude }) => (latitude === BERGEN.latitude ? { broken: true } : fineForecast()));
+    await renderApp({ places: [BERGEN, BERLIN] });
+    expect(await screen.findByText("Couldn't load, tap to retry")).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Air & Pollen/ })).toBeOnTheScreen();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Next place' }));
+    expect(await screen.findByText('Feels like 15°')).toBeOnTheScreen();
+  });
+});

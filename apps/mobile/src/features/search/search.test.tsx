@@ -1,0 +1,85 @@
+import { renderApp } from '@test/app';
+import { fail, goOffline, reply, requests } from '@test/backend';
+import { device, toasts } from '@test/device';
+import { layOutLists } from '@test/forecast';
+import { BERGEN, BERLIN, manyPlaces } from '@test/places';
+import { fillDisk } from '@test/sqlite';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { backendSource } from '@/data/backendSource';
+import { appState } from '@/sync/store';
+
+const type = (text) => fireEvent.changeText(screen.getByLabelText('City or coordinates'), text);
+const listed = (name) => waitFor(() => (layOutLists(), screen.getByText(name)));
+
+async function saveFirstMatch(match) {
+  reply('places', [match, { ...match, name: 'Twin', latitude: match.latitude + 0.001 }]);
+  type('Ber');
+  const row = await listed(match.name);
+  expect(screen.queryByText('Twin')).toBeNull();
+  fireEvent.press(row);
+  fireEvent.press(await screen.findByRole('button', { name: 'Save' }));
+}
+
+test('acceptance checks 1 and 2: from the empty state to one saved place', async () => {
+  await renderApp();
+  expect(screen.getByText('Add a city to start')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Search for a city' }));
+  await saveFirstMatch({ ...BERGEN, region: null });
+  await waitFor(() => expect(screen).toHavePathname('/'));
+  expect(await screen.findByText(/^Feels like/)).toBeOnTheScreen();
+  expect(appState().places).toMatchObject([{ name: 'Bergen', isCurrent: false, isWidget: true }]);
+  expect(requests('forecast')).toHaveLength(1);
+});
+
+test('acceptance check 3: a 21st place is refused', async () => {
+  await renderApp({ places: manyPlaces(20), url: '/search' });
+  await saveFirstMatch(BERGEN);
+  await waitFor(() => expect(toasts()).toEqual(['Limit of 20 places reached']));
+  expect(appState().places).toHaveLength(20);
+});
+
+test('a full disk is reported, and the list stays whole', async () => {
+  await renderApp({ places: [BERLIN], url: '/search' });
+  fillDisk();
+  await saveFirstMatch(BERGEN);
+  await waitFor(() => expect(toasts()).toEqual([expect.stringContaining('storage may be full')]));
+  expect(appState().places).toMatchObject([{ name: 'Berlin' }]);
+});
+
+test('search needs two characters, ignores a late reply, and says when it finds nothing or is offline', async () => {
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  const answers = { Be: () => held.then(() => [BERLIN]), Bergen: () => [BERGEN], zzzzqq: () => [] };
+  reply('places', (_, request) => answers[new URL(request.url).searchParams.get('q')]());
+  await renderApp({ url: '/search' });
+  type('B');
+  expect(screen.getByText('Where to?')).toBeOnTheScreen();
+  type('Be');
+  await waitFor(() => expect(requests('places')).toHaveLength(1));
+  type('Bergen');
+  await listed('Bergen');
+  await act(async () => (release(), backendSource.isSample()));
+  expect(screen.queryByText('Berlin')).toBeNull();
+  type('zzzzqq');
+  expect(await screen.findByText('No places found')).toBeOnTheScreen();
+  goOffline();
+  type('Oslo');
+  expect(await screen.findByText('Search needs a connection')).toBeOnTheScreen();
+});
+
+test('allowing location on the first launch adds the current location, coarsely', async () => {
+  Object.assign(device, {
+    permission: 'undetermined',
+    answer: 'granted',
+    position: { latitude: 60.39299, longitude: 5.32415 },
+  });
+  await renderApp();
+  expect(await screen.findByText('Current location')).toBeOnTheScreen();
+  expect(appState().places).toMatchObject([{ name: 'Bergen', latitude: 60.39, longitude: 5.32 }]);
+});
+
+test('a failing backend is tried three times, with coordinates cut to four decimals', async () => {
+  fail('forecast', 503);
+  await expect(backendSource.forecast(60.39129, 5.32)).rejects.toThrow('503');
+  expect(requests('forecast').map(({ search }) => search)).toEqual(Array(3).fill('?lat=60.3912&lon=5.32'));
+});

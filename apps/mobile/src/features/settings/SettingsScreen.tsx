@@ -1,0 +1,30 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Card, Columns, ListRow, Screen } from '@/ui';
+import { AppearanceCard } from './AppearanceCard';
+import { UnitsCard } from './UnitsCard';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useLingui();
+  return (
+    <Screen title={t`Settings`} wide>
+      <Columns
+        start={<UnitsCard />}
+        end={
+          <>
+            <AppearanceCard />
+            <Card flush>
+              <ListRow
+                icon="info"
+                title={t`About`}
+                subtitle={t`Privacy, data sources and licences`}
+                onPress={() => router.push('/settings/about')}
+              />
+            </Card>
+          </>
+        }
+      />
+    </Screen>
+  );
+}

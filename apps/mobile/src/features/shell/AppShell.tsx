@@ -1,0 +1,28 @@
+import { I18nProvider } from '@lingui/react';
+import { Stack } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { boot } from '@/sync/boot';
+import { type Session, useStore } from '@/sync/store';
+import { UiProvider } from '@/ui';
+import { SampleMark } from './SampleMark';
+import { useStayCurrent } from './useStayCurrent';
+
+function Screens({ session: { translator, settings, voice } }: { session: Session }): ReactNode {
+  useStayCurrent();
+  return (
+    <I18nProvider i18n={translator}>
+      <UiProvider theme={settings.theme} language={voice.language} direction={voice.direction}>
+        <SampleMark />
+        <Stack screenOptions={{ headerShown: false }} />
+      </UiProvider>
+    </I18nProvider>
+  );
+}
+
+export function AppShell(): ReactNode {
+  const session = useStore((state) => state.session);
+  const [error, setError] = useState<Error>();
+  useEffect(() => void boot().catch(setError), []);
+  if (error) throw error;
+  return session && <Screens session={session} />;
+}

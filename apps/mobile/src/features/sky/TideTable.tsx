@@ -1,0 +1,71 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Tide, TideExtreme, Zone } from '@weather/core/schema';
+import { tideTable } from '@weather/core/tide';
+import { localDate, toMs } from '@weather/core/time';
+import type { ReactNode } from 'react';
+import { useVoice } from '@/sync/hooks';
+import { Card, radius, Row, space, Stack, Text, useTextScale, useTheme } from '@/ui';
+import { formatQuantity } from '@/wording/figures';
+import { formatClock, formatDate, formatDayName } from '@/wording/times';
+import type { Here } from './here';
+
+/** Most days have four turns, which then share a line. */
+const TURN_WIDTH = '22%';
+const TURN_MIN_WIDTH = 58;
+
+function Turn({ turn, zone }: { turn: TideExtreme; zone: Zone }): ReactNode {
+  const { t } = useLingui();
+  const voice = useVoice();
+  const { colors, tones } = useTheme();
+  const isHigh = turn.type === 'high';
+  const style = {
+    flexGrow: 1,
+    flexBasis: TURN_WIDTH,
+    minWidth: TURN_MIN_WIDTH * useTextScale(),
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: isHigh ? tones.info.soft : colors.well,
+  } as const;
+  return (
+    <Stack gap="xxs" align="center" accessible style={style}>
+      <Text variant="caption" align="center" color="inkSoft" tone={isHigh ? 'info' : undefined}>
+        {isHigh
+          ? t({ message: 'High', context: 'tide, in very little room' })
+          : t({ message: 'Low', context: 'tide, in very little room' })}
+      </Text>
+      <Text variant="label" align="center">
+        {formatClock(voice, zone, toMs(turn.time))}
+      </Text>
+      <Text variant="caption" align="center">
+        {formatQuantity(voice, 'seaHeight', turn.heightM)}
+      </Text>
+    </Stack>
+  );
+}
+
+export function TideTable({ tide, zone, now }: Here & { tide: Tide }): ReactNode {
+  const { t } = useLingui();
+  const voice = useVoice();
+  const today = localDate(zone, now);
+  return (
+    <Card title={t`Tides this week`} icon="calendar">
+      {tideTable(tide, zone, now).map(({ date, extremes }) => (
+        <Stack key={date} gap="xs">
+          <Row wrap justify="space-between" style={{ rowGap: 0 }}>
+            <Text variant="strong" heading={3}>
+              {formatDayName(voice, date, today)}
+            </Text>
+            <Text variant="caption" color="inkSoft">
+              {formatDate(voice, date, 'short')}
+            </Text>
+          </Row>
+          <Row wrap gap="xs" align="stretch">
+            {extremes.map((turn) => (
+              <Turn key={turn.time} turn={turn} zone={zone} />
+            ))}
+          </Row>
+        </Stack>
+      ))}
+    </Card>
+  );
+}

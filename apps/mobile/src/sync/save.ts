@@ -1,0 +1,18 @@
+import { msg } from '@lingui/core/macro';
+import { storage } from '@/data/storage';
+import type { Storage } from '@/data/storageTypes';
+import { toast } from '@/ui';
+import { boot } from './boot';
+import { appState } from './store';
+
+/** Writes the user's change and then shows it. If it cannot be written, nothing changes and the user is told. */
+export async function save(...write: Parameters<Storage['write']>): Promise<boolean> {
+  try {
+    await storage.write(...write);
+    await boot();
+    return true;
+  } catch {
+    toast(appState().voice.say(msg`Couldn't save. The device's storage may be full.`), 'error');
+    return false;
+  }
+}

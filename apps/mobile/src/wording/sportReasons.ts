@@ -1,0 +1,75 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import type { DangerKind, Fault, NoScore, Outing, SportOutlook } from '@weather/core/activities';
+import type { Voice } from './voice';
+
+const FAULTS: Record<Fault, MessageDescriptor> = {
+  rain: msg`Rain likely`,
+  snow: msg`Snow likely`,
+  warm: msg`On the warm side`,
+  cold: msg`On the cold side`,
+  muggy: msg`Muggy air`,
+  windy: msg`Rather windy`,
+  gusty: msg`Strong gusts`,
+  strongSun: msg`Strong sun`,
+  badAir: msg`Polluted air`,
+  fog: msg`Fog hides the view`,
+  snowUnderfoot: msg`Snow on the ground`,
+  slowBite: msg`Steady pressure: fish may be slow to bite`,
+  roughWater: msg`Rough water`,
+  flat: msg`The sea is flat`,
+  smallWaves: msg`Small waves`,
+  bigWaves: msg`Big waves, not for beginners`,
+  weakSwell: msg`Short, weak swell`,
+  swellMisses: msg`The swell misses this beach`,
+  wavesUnknown: msg`No wave forecast: the sea may be flat`,
+  choppyWind: msg`The wind chops up the waves`,
+  fallingTide: msg`The tide is going out`,
+  coldWater: msg`Cold water`,
+  noSnow: msg`Not enough snow`,
+  snowUnknown: msg`No snow that we know of`,
+  thinSnow: msg`Thin snow cover`,
+  oldSnow: msg`A good base, but no fresh snow`,
+  thaw: msg`Too warm: the snow is melting`,
+};
+
+/** From this cost on, a mild word would understate the fault. */
+const SERIOUS_COST = 4;
+
+const SERIOUS_FAULTS: Partial<Record<Fault, MessageDescriptor>> = {
+  warm: msg`Too hot for comfort`,
+  cold: msg`Too cold for comfort`,
+  windy: msg`Too windy`,
+};
+
+const DANGERS: Record<DangerKind, MessageDescriptor> = {
+  thunder: msg`Thunderstorm: stay indoors`,
+  ice: msg`Freezing rain: dangerous ice`,
+  wind: msg`Dangerous wind`,
+  heavyRain: msg`Dangerously heavy rain`,
+  snow: msg`Heavy snowfall`,
+  heat: msg`Dangerous heat`,
+  cold: msg`Dangerous cold`,
+  airQuality: msg`The air is unsafe for exercise`,
+  sea: msg`Dangerous sea`,
+  offshoreWind: msg`The offshore wind could carry you out to sea`,
+};
+
+const NO_SCORE: Record<NoScore, MessageDescriptor> = {
+  inland: msg`Not by the sea`,
+  sheltered: msg`Sheltered water: save a beach`,
+  seaUnknown: msg`Waves and tide are missing`,
+  dark: msg`Too dark today and tomorrow`,
+  noForecast: msg`Not enough forecast to tell`,
+};
+
+/** The danger if there is one, and otherwise the dearest fault. */
+export function outingReason(voice: Voice, { danger, findings: [dearest] }: Outing): string {
+  if (danger) return voice.say(DANGERS[danger.kind]);
+  if (!dearest?.fault) return voice.say(msg`Nothing to spoil it`);
+  const serious = dearest.cost >= SERIOUS_COST ? SERIOUS_FAULTS[dearest.fault] : undefined;
+  return voice.say(serious ?? FAULTS[dearest.fault]);
+}
+
+export const reasonFor = (voice: Voice, outlook: SportOutlook): string =>
+  outlook.next ? outingReason(voice, outlook.next) : voice.say(NO_SCORE[outlook.noScore]);

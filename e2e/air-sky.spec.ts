@@ -1,0 +1,69 @@
+import { POLLEN_TYPES } from '@weather/core/schema';
+import { cleanAir, regularTide, TEST_NOW } from '@weather/core/testing';
+import { MINUTE_MS } from '@weather/core/time';
+import { expect, standIn, test } from './support/fixtures.js';
+import { savePlace } from './support/places.js';
+
+/** Saves a place and opens one of its screens from the card on Home. */
+async function openFromHome(page, query, screen) {
+  await page.goto('/');
+  await savePlace(page, query);
+  await page.getByRole('button', { name: new RegExp(`^${screen}\\.`) }).click();
+  await expect(page.getByRole('heading', { level: 1, name: screen })).toBeVisible();
+  return page.getByRole('main');
+}
+
+for (const city of ['Denver', 'Chicago']) {
+  test(`check 8: ${city} is inland, and still has its sun and moon`, async ({ page }) => {
+    const screen = await openFromHome(page, city, 'Sky & Tide');
+    await expect(screen.getByText('No tide data for inland places')).toBeVisible();
+    await expect(screen.getByRole('img', { name: /^The sun’s path/ })).toBeVisible();
+    await expect(screen.getByText('Sunrise', { exact: true })).toBeVisible();
+    await expect(screen.getByText(/^\d+% illuminated$/)).toBeVisible();
+  });
+}
+
+test('check 9: with null pollen, the pollutants show beside the not-available note', async ({ page }) => {
+  const noPollen = Object.fromEntries(POLLEN_TYPES.map((type) => [type, null]));
+  await standIn(page, 'air', () => cleanAir({ now: Date.now(), hours: noPollen }));
+  const screen = await openFromHome(page, 'Berlin', 'Air & Pollen');
+  await expect(screen.getByText('Pollen not available for this region')).toBeVisible();
+  for (const symbol of ['PM2.5', 'PM10', 'O₃', 'NO₂', 'SO₂', 'CO']) {
+    await expect(screen.getByText(symbol, { exact: true })).toBeVisible();
+  }
+});
+
+test('Mumbai’s tide is called an estimate', async ({ page }) => {
+  const screen = await openFromHome(page, 'Mumbai', 'Sky & Tide');
+  await expect(screen.getByText('Estimate', { exact: true })).toBeVisible();
+  await expect(screen.getByText('Mean sea level (MSL)')).toBeVisible();
+});
+
+test('a station’s tide names its next turn and its datum, and stays when the connection goes', async ({
+  page,
+  context,
+}) => {
+  await page.clock.setFixedTime(TEST_NOW);
+  await standIn(page, 'tide', () => regularTide({ highAt: TEST_NOW + 272 * MINUTE_MS }));
+  const screen = await openFromHome(page, 'Bergen', 'Sky & Tide');
+  await expect(screen.getByText('Lowest astronomical tide (LAT)')).toBeVisible();
+  await expect(screen.getByText('Not for navigation')).toBeVisible();
+
+  await page.unrouteAll();
+  await context.setOffline(true);
+  await screen.getByRole('button', { name: 'Refresh' }).click();
+  await expect(screen.getByText('Offline', { exact: true })).toBeVisible();
+  await expect(screen.getByText('Rising, high at 14:32')).toBeVisible();
+});
+
+test('a chosen allergen is kept, and leads the screen', async ({ page }) => {
+  await standIn(page, 'air', () => cleanAir({ now: Date.now(), hours: { birch: 80, grass: 12 } }));
+  const screen = await openFromHome(page, 'Berlin', 'Air & Pollen');
+  await screen.getByRole('button', { name: 'Choose my allergens' }).click();
+  await page.getByRole('checkbox', { name: 'Grass' }).click();
+  await expect(page.getByRole('checkbox', { name: 'Grass' })).toBeChecked();
+
+  await page.reload();
+  await expect(screen.getByText('Your allergens reach a moderate level today')).toBeInViewport();
+  await expect(screen.getByRole('heading', { level: 3 }).first()).toHaveText('Grass');
+});
