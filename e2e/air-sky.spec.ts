@@ -1,6 +1,6 @@
 import { POLLEN_TYPES } from '@weather/core/schema';
-import { cleanAir, regularTide, TEST_NOW } from '@weather/core/testing';
-import { MINUTE_MS } from '@weather/core/time';
+import { cleanAir, fineForecast, regularTide, TEST_NOW } from '@weather/core/testing';
+import { fixedZone, MINUTE_MS } from '@weather/core/time';
 import { expect, standIn, test } from './support/fixtures.js';
 import { savePlace } from './support/places.js';
 
@@ -44,6 +44,7 @@ test('a station’s tide names its next turn and its datum, and stays when the c
   context,
 }) => {
   await page.clock.setFixedTime(TEST_NOW);
+  await standIn(page, 'forecast', () => fineForecast({ zone: fixedZone(120) }));
   await standIn(page, 'tide', () => regularTide({ highAt: TEST_NOW + 272 * MINUTE_MS }));
   const screen = await openFromHome(page, 'Bergen', 'Sky & Tide');
   await expect(screen.getByText('Lowest astronomical tide (LAT)')).toBeVisible();

@@ -8,7 +8,7 @@ test('acceptance checks 1 and 2: search, save, read, and keep it through a reloa
   await pressSave(page, 'Ber');
   await expect(page.getByText('Already saved').first()).toBeVisible();
   await page.goto('/places');
-  await expect(page.getByRole('button', { name: /^Delete/ })).toHaveCount(1);
+  await expect(page.getByRole('button', { name: /^Edit/ })).toHaveCount(1);
 });
 
 test('acceptance check 12: a reply with the fewest fields, at 30 °C and 60 %, feels like 33°', async ({

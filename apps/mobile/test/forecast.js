@@ -24,3 +24,9 @@ export function layOutLists() {
     act(() => list.props.onLayout?.({ nativeEvent }));
   }
 }
+
+/** Legend List ignores touches until its rows are measured, which never happens here. */
+export function pressInList(node) {
+  while (!node.props.onPress) node = node.parent;
+  act(() => void node.props.onPress());
+}

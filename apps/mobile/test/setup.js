@@ -34,3 +34,13 @@ beforeEach(() => {
 afterAll(() => server.close());
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// gifted-charts leaves timers running after it unmounts, which would fire in an environment that is gone.
+const timers = new Set();
+const { setTimeout: startTimer } = globalThis;
+globalThis.setTimeout = (...args) => {
+  const timer = startTimer(...args);
+  timers.add(timer);
+  return timer;
+};
+afterAll(() => timers.forEach((timer) => clearTimeout(timer)));

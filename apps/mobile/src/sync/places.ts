@@ -49,7 +49,9 @@ export async function addPlace(place: Place, index = Infinity): Promise<SaveOutc
   const result: { refusal?: SaveOutcome | null } = {};
   const written = await changePlaces((places) => {
     result.refusal = place.isCurrent ? null : refusalOf(places, place);
-    return result.refusal ? places : [...places.slice(0, index), place, ...places.slice(index)];
+    if (result.refusal) return places;
+    const others = place.isWidget ? places.map((other) => ({ ...other, isWidget: false })) : places;
+    return [...others.slice(0, index), place, ...others.slice(index)];
   });
   if (!written) return 'failed';
   if (result.refusal) return result.refusal;
@@ -60,3 +62,16 @@ export async function addPlace(place: Place, index = Infinity): Promise<SaveOutc
 
 export const removePlace = (id: string): Promise<boolean> =>
   changePlaces((places) => places.filter((place) => place.id !== id));
+
+const editPlace = (id: string, edit: Partial<Place>): Promise<boolean> =>
+  changePlaces((places) => places.map((place) => (place.id === id ? { ...place, ...edit } : place)));
+
+/** An empty name restores the original. */
+export const renamePlace = (id: string, name: string): Promise<boolean> =>
+  editPlace(id, { customName: name.trim() || null });
+
+export const movePlace = (id: string, index: number): Promise<boolean> =>
+  changePlaces((places) => {
+    const others = places.filter((place) => place.id !== id);
+    return [...others.slice(0, index), ...places.filter((place) => place.id === id), ...others.slice(index)];
+  });

@@ -13,7 +13,7 @@ export const snapshotKeys = (point: Point): string[] => KINDS.map((kind) => snap
 /** An unreadable snapshot counts as none, since it can be fetched again. */
 export async function loadSnapshot(kind: Kind, point: Point): Promise<Snapshot<Replies[Kind]> | undefined> {
   const schema = v.object({
-    data: REPLY_SCHEMAS[kind] as v.GenericSchema<unknown, Replies[Kind]>,
+    data: REPLY_SCHEMAS[kind],
     checkedAt: v.number(),
     lastModified: v.nullable(v.string()),
     expiresAt: v.nullable(v.number()),

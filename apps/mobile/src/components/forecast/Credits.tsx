@@ -4,11 +4,7 @@ import type { ReactNode } from 'react';
 import { OPEN_METEO } from '@/components/detail/SourceNote';
 import { Row, space, Stack, Text, TextLink } from '@/ui';
 
-const LINKS = [
-  ...OPEN_METEO.slice(0, 1),
-  { label: 'MET Norway', href: 'https://api.met.no/' },
-  { label: 'CC BY 4.0', href: 'https://creativecommons.org/licenses/by/4.0/' },
-];
+const LINKS = [{ label: 'MET Norway', href: 'https://api.met.no/' }, ...OPEN_METEO];
 
 /** Both licences ask for a link beside the data, and a word that it was changed. */
 export function Credits({ source }: Pick<Forecast, 'source'>): ReactNode {

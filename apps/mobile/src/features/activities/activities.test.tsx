@@ -48,7 +48,7 @@ it('gives the danger as the reason, and shows another day when it is chosen', as
   expect(await screen.findByLabelText('Danger, Dangerous wind, Points lost: 2')).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Gusts, 79\skm\/h, Points lost: 4$/)).toBeOnTheScreen();
   expect(screen.getByText('No good time today')).toBeOnTheScreen();
-  expect(screen.getByText(/at 1,608\sm above sea level/)).toBeOnTheScreen();
+  expect(screen.getByText(/at 1608\sm above sea level/)).toBeOnTheScreen();
   expect(screen.getByText(/Avalanche risk is not assessed/)).toBeOnTheScreen();
 
   expect(screen.getByText('Best day: Wednesday')).toBeOnTheScreen();

@@ -1,3 +1,4 @@
+import { addNetworkStateListener } from 'expo-network';
 import { NOW, renderApp, setNow } from '@test/app';
 import { fail, goOffline, reply } from '@test/backend';
 import { BERGEN } from '@test/places';
@@ -79,7 +80,7 @@ test('a failed request can be retried, and air that has aged offline is not show
 
   goOffline();
   setNow(NOW + 49 * HOUR_MS);
-  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  await act(async () => addNetworkStateListener.mock.lastCall[0]({ isConnected: true }));
   expect(await screen.findByText('Data out of date')).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^European AQI/)).toBeNull();
 });

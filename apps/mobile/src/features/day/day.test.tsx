@@ -1,8 +1,8 @@
 import { NOW, renderApp } from '@test/app';
 import { reply } from '@test/backend';
-import { layOutLists, openForecast, RAIN, TOWN } from '@test/forecast';
+import { layOutLists, openForecast, pressInList, RAIN, TOWN } from '@test/forecast';
 import { BERLIN } from '@test/places';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { composeForecast } from '@weather/core/forecast';
 import { fineHour, fineHours } from '@weather/core/testing';
 import { HOUR_MS, toInstant, toMs, zoneFromName } from '@weather/core/time';
@@ -10,7 +10,7 @@ import { HOUR_MS, toInstant, toMs, zoneFromName } from '@weather/core/time';
 const hourRows = (name = /^(Now, )?\d\d:\d\d/) => screen.getAllByRole('img', { name });
 
 async function openDay(name) {
-  fireEvent.press(await screen.findByRole('button', { name: new RegExp(`^${name},`) }));
+  pressInList(await screen.findByRole('button', { name: new RegExp(`^${name},`) }));
   await screen.findByRole('heading', { name });
   layOutLists();
 }

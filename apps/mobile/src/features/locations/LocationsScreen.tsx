@@ -2,25 +2,20 @@ import { useLingui } from '@lingui/react/macro';
 import type { Place } from '@weather/core/device';
 import { router } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
-import { View } from 'react-native';
 import { LocateButton } from '@/components/places/LocateButton';
-import { usePlaces, useVoice } from '@/sync/hooks';
+import { usePlaces } from '@/sync/hooks';
 import { addPlace, removePlace } from '@/sync/places';
-import { selectPlace } from '@/sync/selection';
-import { Button, Card, IconButton, ListRow, Row, Screen, Text } from '@/ui';
-import { placeSubtitle, placeTitle } from '@/wording/places';
+import { Button, Card, Row, Screen, Text } from '@/ui';
+import { PlaceRow } from './PlaceRow';
+import { PlaceSheet } from './PlaceSheet';
 
 const UNDO_MS = 5000;
 
-function show(place: Place): void {
-  selectPlace(place.id);
-  router.navigate('/');
-}
-
 export function LocationsScreen(): ReactNode {
   const { t } = useLingui();
-  const voice = useVoice();
   const places = usePlaces();
+  const [editedId, setEditedId] = useState<string | null>(null);
+  const edited = places.find((place) => place.id === editedId);
   const [removed, setRemoved] = useState<Place | null>(null);
   useEffect(() => {
     if (!removed) return;
@@ -28,6 +23,10 @@ export function LocationsScreen(): ReactNode {
     return () => clearTimeout(timer);
   }, [removed]);
 
+  const remove = (place: Place): void => {
+    setEditedId(null);
+    void removePlace(place.id).then((done) => done && setRemoved(place));
+  };
   const undo = (place: Place): void => {
     setRemoved(null);
     void addPlace(place, place.sortOrder);
@@ -42,29 +41,12 @@ export function LocationsScreen(): ReactNode {
   );
   return (
     <Screen title={t`Locations`} footer={undoBar}>
-      {places.map((place) => {
-        const name = placeTitle(voice, place);
-        return (
-          <Card key={place.id} flush>
-            <Row>
-              <View style={{ flex: 1 }}>
-                <ListRow
-                  icon={place.isCurrent ? 'locate' : 'pin'}
-                  title={name}
-                  subtitle={placeSubtitle(voice, place)}
-                  trailing={null}
-                  onPress={() => show(place)}
-                />
-              </View>
-              <IconButton
-                icon="trash"
-                label={t`Delete ${name}`}
-                onPress={() => void removePlace(place.id).then((done) => done && setRemoved(place))}
-              />
-            </Row>
-          </Card>
-        );
-      })}
+      {places.map((place) => (
+        <PlaceRow key={place.id} place={place} onEdit={() => setEditedId(place.id)} />
+      ))}
+      {edited && (
+        <PlaceSheet place={edited} onDelete={() => remove(edited)} onClose={() => setEditedId(null)} />
+      )}
       <Button icon="plus" label={t`Search for a city`} onPress={() => router.navigate('/search')} />
       {!places.some((place) => place.isCurrent) && <LocateButton />}
     </Screen>

@@ -1,7 +1,7 @@
 import { renderApp } from '@test/app';
 import { fail, goOffline, reply, requests } from '@test/backend';
 import { device, toasts } from '@test/device';
-import { layOutLists } from '@test/forecast';
+import { layOutLists, pressInList } from '@test/forecast';
 import { BERGEN, BERLIN, manyPlaces } from '@test/places';
 import { fillDisk } from '@test/sqlite';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -16,7 +16,7 @@ async function saveFirstMatch(match) {
   type('Ber');
   const row = await listed(match.name);
   expect(screen.queryByText('Twin')).toBeNull();
-  fireEvent.press(row);
+  pressInList(row);
   fireEvent.press(await screen.findByRole('button', { name: 'Save' }));
 }
 

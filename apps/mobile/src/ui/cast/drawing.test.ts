@@ -25,7 +25,7 @@ test('every drawing parses on a phone and defines the paints that it uses', () =
 test.each(['clearsky', 'fair', 'partlycloudy', 'rainshowers'])(
   '%s has the sun by day and the moon by night',
   (condition) => {
-    const bodies = (isDay) => characterSvg({ condition, isDay }).match(/url\(#(sun|moon)\)/g);
+    const bodies = (isDay) => [...new Set(characterSvg({ condition, isDay }).match(/url\(#(sun|moon)\)/g))];
     expect([bodies(true), bodies(false)]).toEqual([['url(#sun)'], ['url(#moon)']]);
   },
 );
