@@ -28,14 +28,19 @@ function isOlder(reply: Replies[Kind], stored: Replies[Kind]): boolean {
 
 async function update(kind: Kind, point: Point, force: boolean): Promise<Failure | null> {
   const key = snapshotKey(kind, point);
-  let stored = useStore.getState().entries[key]?.snapshot;
+  const { entries, round } = useStore.getState();
+  const entry = entries[key];
+  // Cards that appear because of a failure would otherwise ask again, without end.
+  if (!force && entry?.failure && entry.triedInRound === round) return entry.failure;
+
+  let stored = entry?.snapshot;
   if (!stored) {
     stored = await loadSnapshot(kind, point);
     if (stored) setEntry(key, { snapshot: stored });
   }
   if (stored && !force && isFresh(kind, stored)) return null;
 
-  setEntry(key, { refreshing: true });
+  setEntry(key, { refreshing: true, triedInRound: round });
   try {
     const source = await weatherSource();
     const { data, ...headers } = await source[kind](point.latitude, point.longitude, stored?.lastModified);

@@ -15,6 +15,7 @@ export interface Entry<Data = Replies[Kind]> {
   snapshot?: Snapshot<Data>;
   failure?: Failure | null;
   refreshing?: boolean;
+  triedInRound?: number;
 }
 
 export interface Session {

@@ -1,6 +1,6 @@
 import { BERGEN, BERLIN, manyPlaces, testPlace } from '@test/places';
 import { NOW, renderApp, restart } from '@test/app';
-import { goOffline, goOnline, reply } from '@test/backend';
+import { goOffline, goOnline, reply, requests } from '@test/backend';
 import { toasts } from '@test/device';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { composeForecast } from '@weather/core/forecast';
@@ -192,6 +192,7 @@ describe('Home’s pages', () => {
     expect(await screen.findByText("Couldn't load, tap to retry")).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: /^Air & Pollen/ })).toBeOnTheScreen();
 
+    expect(requests('forecast').filter(({ search }) => search.includes('60.39'))).toHaveLength(1);
     fireEvent.press(screen.getByRole('button', { name: 'Next place' }));
     expect(await screen.findByText('Feels like 15°')).toBeOnTheScreen();
   });
