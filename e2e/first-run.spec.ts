@@ -49,3 +49,15 @@ test.describe('installed', () => {
     await expect(page.getByText("You're offline").first()).toBeVisible();
   });
 });
+
+for (const width of [320, 390]) {
+  test(`−21° stays on one line at ${width} px`, async ({ page }) => {
+    await page.setViewportSize({ width, height: 700 });
+    const time = new Date().toISOString();
+    await standIn(page, 'forecast', () => ({ fetchedAt: time, current: { tempC: -21 }, hourly: [] }));
+    await page.goto('/');
+    await savePlace(page, 'Ber');
+    const box = await page.getByRole('img', { name: '−21°C' }).boundingBox();
+    expect(box.width).toBeGreaterThan(box.height);
+  });
+}

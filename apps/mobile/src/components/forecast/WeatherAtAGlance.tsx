@@ -16,9 +16,20 @@ const CHARACTER = { shareOfWidth: 0.48, most: 200, wide: 240 };
 /** Room for two lines, so that the page holds still when the sentence changes. */
 const DECISION_HEIGHT = 68;
 
-function useCharacterSize(): number {
+/** The widths of a digit or minus, and of the degree sign, in the display type. */
+const GLYPH_WIDTH = { digit: 54, degree: 36 };
+/** Above this text size the character moves to a line of its own. */
+const LARGE_TEXT_SCALE = 1.3;
+
+/** The character gives way to a long temperature such as −21°, which must stay on one line. */
+function useCharacterSize(temperature = '00°'): number {
   const { width } = useWindowDimensions();
-  return useIsWide() ? CHARACTER.wide : Math.min(CHARACTER.most, Math.round(width * CHARACTER.shareOfWidth));
+  const scale = useTextScale();
+  const textWidth = ((temperature.length - 1) * GLYPH_WIDTH.digit + GLYPH_WIDTH.degree) * scale;
+  const room = scale > LARGE_TEXT_SCALE ? width : width - 2 * space.xl - textWidth;
+  return useIsWide()
+    ? CHARACTER.wide
+    : Math.round(Math.min(CHARACTER.most, width * CHARACTER.shareOfWidth, room));
 }
 
 /** The sentence to act on, the temperature and the character. */
@@ -27,11 +38,11 @@ export function WeatherAtAGlance({ place, weather }: { place: Place; weather: We
   const voice = useVoice();
   const air = useAirOutlook(place);
   const { condition, isDay } = usePlaceLook(place);
-  const size = useCharacterSize();
   const isWide = useIsWide();
-  const isLargeText = useTextScale() > 1.3;
+  const isLargeText = useTextScale() > LARGE_TEXT_SCALE;
 
   const { tempC = null, feelsLikeC = null } = weather.current ?? {};
+  const size = useCharacterSize(formatTemp(voice, tempC));
   const feelsLike = formatTemp(voice, feelsLikeC);
   const sky = conditionName(voice, condition, isDay);
   const decision = (
