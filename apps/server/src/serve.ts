@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
 import { createLog, type Log } from './log';
+import { warmPlaces } from './places';
 import { type Settings, SettingsError } from './settings';
 
 /** Longer than any request takes, and inside the ten seconds that Docker allows. */
@@ -33,6 +34,8 @@ export async function serve(settings: Settings): Promise<void> {
     const fault = LISTEN_FAULTS[error.code ?? ''];
     throw fault ? new SettingsError(`Cannot listen on ${host}:${port}: ${fault}`) : error;
   });
+
+  setImmediate(warmPlaces);
 
   // npm passes Ctrl-C on to a process that has had it from the terminal already.
   let stopping: Promise<void> | undefined;
