@@ -56,19 +56,18 @@ export async function addPlace(place: Place, index = Infinity): Promise<SaveOutc
   if (!written) return 'failed';
   if (result.refusal) return result.refusal;
   useStore.setState({ selectedId: place.id });
-  await keepSnapshots(place, useStore.getState().entries);
+  await keepSnapshots(place);
   return 'saved';
 }
 
 export const removePlace = (id: string): Promise<boolean> =>
   changePlaces((places) => places.filter((place) => place.id !== id));
 
-const editPlace = (id: string, edit: Partial<Place>): Promise<boolean> =>
-  changePlaces((places) => places.map((place) => (place.id === id ? { ...place, ...edit } : place)));
-
 /** An empty name restores the original. */
 export const renamePlace = (id: string, name: string): Promise<boolean> =>
-  editPlace(id, { customName: name.trim() || null });
+  changePlaces((places) =>
+    places.map((place) => (place.id === id ? { ...place, customName: name.trim() || null } : place)),
+  );
 
 export const movePlace = (id: string, index: number): Promise<boolean> =>
   changePlaces((places) => {

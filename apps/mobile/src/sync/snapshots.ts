@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { readDocument, writeDocument } from '@/data/documents';
 import { storage } from '@/data/storage';
 import { type Kind, type Replies, REPLY_SCHEMAS } from '@/data/weatherSource';
-import { appState, type Snapshot } from './store';
+import { appState, type Snapshot, useStore } from './store';
 
 export const KINDS: Kind[] = ['forecast', 'air', 'tide'];
 
@@ -35,10 +35,8 @@ export async function storeSnapshot(key: string, snapshot: Snapshot<unknown>): P
 }
 
 /** Writes what was fetched for a place before it was saved. */
-export async function keepSnapshots(
-  point: Point,
-  entries: Record<string, { snapshot?: Snapshot<unknown> }>,
-): Promise<void> {
+export async function keepSnapshots(point: Point): Promise<void> {
+  const { entries } = useStore.getState();
   for (const key of snapshotKeys(point)) {
     const snapshot = entries[key]?.snapshot;
     if (snapshot) await storeSnapshot(key, snapshot);
